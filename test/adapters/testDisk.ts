@@ -1,0 +1,60 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { OpenDatabase } from '../../src/ports/database';
+import type { Files } from '../../src/ports/files';
+import { openNodeDatabase } from './nodeDatabase';
+import { createNodeFiles } from './nodeFiles';
+
+/** Real files and SQLite in a temporary directory, with injectable write failures. */
+export class TestDisk {
+  readonly rootDirectory = fs.mkdtempSync(join(tmpdir(), 'latchbook-'));
+  private readonly nodeFiles = createNodeFiles(this.rootDirectory);
+
+  /** The number of transactions and file writes that will succeed. 0 is a full disk. */
+  remainingWriteCount = Infinity;
+
+  readonly files: Files = {
+    ...this.nodeFiles,
+    writeFile: async (path, bytes) => {
+      this.consumeWrite();
+      await this.nodeFiles.writeFile(path, bytes);
+    },
+  };
+
+  readonly openDatabase: OpenDatabase = async (path) => {
+    const database = openNodeDatabase(join(this.rootDirectory, path));
+    return {
+      ...database,
+      runTransaction: async (statements) => {
+        this.consumeWrite();
+        await database.runTransaction(statements);
+      },
+    };
+  };
+
+  /** Returns the content of every file, by relative path. */
+  readAllFiles(): Map<string, Buffer> {
+    const paths = fs.readdirSync(this.rootDirectory, { recursive: true, encoding: 'utf8' });
+    const filePaths = paths.filter((path) => fs.statSync(join(this.rootDirectory, path)).isFile());
+    return new Map(
+      filePaths.map((path) => [path, fs.readFileSync(join(this.rootDirectory, path))]),
+    );
+  }
+
+  findFilesContaining(content: string | Uint8Array): string[] {
+    return [...this.readAllFiles()]
+      .filter(([, bytes]) => bytes.includes(Buffer.from(content)))
+      .map(([path]) => path);
+  }
+
+  deleteAllFiles(): void {
+    fs.rmSync(this.rootDirectory, { recursive: true, force: true });
+  }
+
+  private consumeWrite(): void {
+    if (this.remainingWriteCount <= 0) throw new Error('SQLITE_FULL: database or disk is full');
+    this.remainingWriteCount -= 1;
+  }
+}
