@@ -1,0 +1,89 @@
+import type { RecordType, Summary, SummaryOf } from '../records/record';
+import { insertSummaries, removeSummaries } from '../records/summaryList';
+import type { RowChange, SummaryPage } from './recordTable';
+
+/** Immutable lists in `compareSummaries` order: one per record type, and the recycle bin. */
+export type SummaryLists = { readonly [Type in RecordType]: readonly SummaryOf<Type>[] } & {
+  readonly deleted: readonly Summary[];
+};
+
+const EMPTY_LISTS: SummaryLists = {
+  note: [],
+  folder: [],
+  password: [],
+  card: [],
+  document: [],
+  other: [],
+  cycleDay: [],
+  intimacy: [],
+  transaction: [],
+  category: [],
+  account: [],
+  deleted: [],
+};
+
+function getListName(summary: Summary): keyof SummaryLists {
+  return summary.deletedAt === null ? summary.type : 'deleted';
+}
+
+/** The loaded summaries in memory, by record id and as sorted lists. */
+export class SummaryIndex {
+  private readonly entries = new Map<string, { rowId: number; summary: Summary }>();
+  readonly damagedRowIds = new Set<number>();
+  lists = EMPTY_LISTS;
+
+  getRowId(recordId: string): number | undefined {
+    return this.entries.get(recordId)?.rowId;
+  }
+
+  getSummary(recordId: string): Summary | undefined {
+    return this.entries.get(recordId)?.summary;
+  }
+
+  addPages(pages: SummaryPage[]): void {
+    const additions: Summary[] = [];
+    for (const page of pages) {
+      for (const [rowId, summary] of page) {
+        if (summary) {
+          this.entries.set(summary.id, { rowId, summary });
+          additions.push(summary);
+        } else {
+          this.damagedRowIds.add(rowId);
+        }
+      }
+    }
+    this.updateLists(additions, insertSummaries);
+  }
+
+  applyChanges(changes: RowChange[]): void {
+    this.updateLists(
+      changes.flatMap(({ recordId }) => this.getSummary(recordId) ?? []),
+      removeSummaries,
+    );
+    this.updateLists(
+      changes.flatMap(({ entry }) => entry?.summary ?? []),
+      insertSummaries,
+    );
+    for (const { rowId, recordId, entry } of changes) {
+      if (entry) this.entries.set(recordId, { rowId, summary: entry.summary });
+      else this.entries.delete(recordId);
+      this.damagedRowIds.delete(rowId);
+    }
+  }
+
+  clear(): void {
+    this.entries.clear();
+    this.lists = EMPTY_LISTS;
+  }
+
+  /** Replaces only the affected lists, so that the others keep their identity. */
+  private updateLists(
+    summaries: Summary[],
+    updateList: (list: readonly Summary[], items: Summary[]) => Summary[],
+  ): void {
+    for (const listName of new Set(summaries.map(getListName))) {
+      const items = summaries.filter((summary) => getListName(summary) === listName);
+      this.lists = { ...this.lists, [listName]: updateList(this.lists[listName], items) };
+    }
+  }
+}
