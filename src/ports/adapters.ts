@@ -5,6 +5,7 @@ import type { Crypto, KdfParameters } from './crypto';
 import type { OpenDatabase } from './database';
 import type { Files } from './files';
 import type { Lifecycle } from './lifecycle';
+import type { Notifications } from './notifications';
 
 /** The adapters that the lock, storage and clipboard guard need. The app's `Adapters` extends it. */
 export interface CoreAdapters {
@@ -17,4 +18,5 @@ export interface CoreAdapters {
   lifecycle: Lifecycle;
   clipboard: Clipboard;
   biometrics?: Biometrics;
+  notifications?: Notifications;
 }

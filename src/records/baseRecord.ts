@@ -23,6 +23,14 @@ export const baseRecordSchema = z.object({
 
 export type BaseRecord = z.infer<typeof baseRecordSchema>;
 
+/** Pass it to a record schema's `omit` to get the schema of the record's form. */
+export const BASE_RECORD_KEYS = {
+  id: true,
+  createdAt: true,
+  updatedAt: true,
+  deletedAt: true,
+} as const;
+
 export interface BaseSummary<Type extends string = string> extends BaseRecord {
   type: Type;
   /** The day under which the record is listed, and the primary sort key of every summary list. */

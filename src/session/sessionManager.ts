@@ -18,7 +18,7 @@ type Unlocked = { status: 'unlocked'; session: Session };
 
 export type SessionState = { status: 'setup' } | { status: 'locked' } | Unlocked;
 
-/** `interrupted`: the app locked while the credential was being checked. */
+/** `interrupted`: the app locked, or was unlocked by another credential, during the check. */
 export type UnlockResult<Failure = never> = Unlocked | { status: 'interrupted' } | Failure;
 
 type RecoveryFailure = { status: 'unknownCode' } | { status: 'matchesDecoy' };
@@ -119,6 +119,9 @@ export class SessionManager {
   ): Promise<UnlockResult<Failure>> {
     const initialLockCount = this.lockCount;
     return this.transitions.enqueueJob<UnlockResult<Failure>>(async () => {
+      // Two credentials can be submitted together; the first to succeed keeps its session.
+      const currentState = this.state.getValue();
+      if (currentState.status === 'unlocked') return { status: 'interrupted' };
       const result = await checkCredential();
       if (!('cipher' in result)) return result;
 

@@ -21,6 +21,8 @@ export interface SpaceMetadata {
   /** This space's decoy, with its data key wrapped in the `parent` slot. */
   decoy: { spaceId: string; wrappedKeyHex: string } | null;
   reminders: Reminder[];
+  /** Directories that this space owns but does not use: a restore's staging or replaced one. */
+  inactiveDirectoryNames: string[];
 }
 
 export function sealMetadata(cipher: SpaceCipher, metadata: SpaceMetadata): Uint8Array {
@@ -42,5 +44,6 @@ export function createMetadata(kind: SpaceKind, createdAtMs: number): SpaceMetad
     pendingRecoveryCode: null,
     decoy: null,
     reminders: [],
+    inactiveDirectoryNames: [],
   };
 }

@@ -2,14 +2,14 @@ import Libsql from 'libsql';
 
 import { CONNECTION_PRAGMAS, type Database, type SqlValue } from '../../src/ports/database';
 
-function toLibsqlValues(parameters: SqlValue[]) {
+export function toLibsqlValues(parameters: SqlValue[]) {
   return parameters.map((value) =>
     typeof value === 'object' && value ? Buffer.from(value) : value,
   );
 }
 
 /** libsql returns a BLOB as an ArrayBuffer. */
-function fromLibsqlRow(row: object) {
+export function fromLibsqlRow(row: object) {
   return Object.fromEntries(
     Object.entries(row).map(([name, value]) => [
       name,

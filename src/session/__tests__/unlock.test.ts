@@ -67,6 +67,8 @@ describe('setup', () => {
   it('refuses to replace an existing book', async () => {
     const { manager } = await createTestBook();
 
+    manager.lock();
+
     await expect(manager.createBook('another password')).rejects.toThrow('empty registry');
   });
 });
