@@ -1,0 +1,102 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { layout } from '../theme/layout';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row. */
+  trailing?: ReactNode;
+  /** A separate control beside the row, such as a copy button. */
+  action?: ReactNode;
+  /** Truncates the title and subtitle, for user text of any length. */
+  maxLineCount?: number;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  maxLineCount,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={layout.fill}>
+        <AppText variant="rowTitle" numberOfLines={maxLineCount}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="detail" color="textSecondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable {...accessibilityProps} onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+/** A row that opens something, showing its current value. */
+export function LinkRow({
+  value,
+  ...rowProps
+}: ListRowProps & { value?: string; onPress: () => void }) {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <View style={[layout.row, styles.value]}>
+          {value ? (
+            <AppText variant="detail" color="textSecondary" style={layout.shrink}>
+              {value}
+            </AppText>
+          ) : null}
+          <Icon icon={ChevronRight} size={18} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  action: { flexDirection: 'row', marginEnd: spacing.sm, marginStart: -spacing.sm },
+  value: { maxWidth: '45%', gap: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { CalendarDay } from '../../../src/common/calendarDay';
+import { layout } from '../../theme/layout';
+import { usePalette } from '../../theme/theme';
+import { applyOpacity, type ColorName, radii } from '../../theme/tokens';
+import { AppText } from '../AppText';
+
+interface DayCircleProps {
+  day: CalendarDay;
+  variant?: 'plain' | 'filled' | 'tinted' | 'outlined' | 'dashed';
+  color?: ColorName;
+}
+
+/** The day number of a `MonthCalendar` cell. */
+export function DayCircle({ day, variant = 'plain', color = 'primary' }: DayCircleProps) {
+  const accentColor = usePalette()[color];
+  const appearances: Record<typeof variant, { style?: ViewStyle; textColor: ColorName }> = {
+    plain: { textColor: 'text' },
+    filled: { style: { backgroundColor: accentColor }, textColor: 'onPrimary' },
+    tinted: { style: { backgroundColor: applyOpacity(accentColor) }, textColor: color },
+    outlined: { style: { borderWidth: 2, borderColor: accentColor }, textColor: color },
+    dashed: {
+      style: { borderWidth: 1, borderStyle: 'dashed', borderColor: accentColor },
+      textColor: color,
+    },
+  };
+  const { style, textColor } = appearances[variant];
+  return (
+    <View style={[layout.center, styles.circle, style]}>
+      <AppText variant="label" color={textColor} maxFontSizeMultiplier={1.5}>
+        {Number(day.slice(-2))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { width: '92%', maxWidth: 42, aspectRatio: 1, borderRadius: radii.pill },
+});

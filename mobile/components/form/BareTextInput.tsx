@@ -1,0 +1,57 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useAppTheme } from '../../theme/theme';
+import { type TextVariant, typography } from '../../theme/tokens';
+
+/** Keeps the text out of the keyboard's dictionary and stops the OS from altering it. */
+const VERBATIM_PROPS: TextInputProps = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+};
+
+export interface BareTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  variant?: TextVariant;
+  /** For secrets, usernames and codes: no autocorrect, spellcheck or capitalisation. */
+  isVerbatim?: boolean;
+}
+
+/** A themed input with no frame. Autofill is off, so that no other service is offered its text. */
+export function BareTextInput({
+  label,
+  variant = 'body',
+  isVerbatim,
+  style,
+  ...props
+}: BareTextInputProps) {
+  const { palette, dark } = useAppTheme();
+  // A line height misplaces the text of a single-line input on iOS.
+  const { lineHeight, ...font } = typography[variant];
+  return (
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      textContentType="none"
+      importantForAutofill="no"
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      placeholderTextColor={palette.textSecondary}
+      cursorColor={palette.primary}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      {...(isVerbatim && VERBATIM_PROPS)}
+      {...props}
+      style={[
+        font,
+        props.multiline && { lineHeight },
+        { color: palette.text },
+        styles.input,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { padding: 0, minWidth: 0 } });

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { Button } from '../Button';
+import { DraftStatus } from '../form/DraftStatus';
+import { Screen, type ScreenProps } from './Screen';
+
+interface FormScreenProps extends Omit<ScreenProps, 'onBack' | 'headerContent'> {
+  /** The result of `useDraftForm`. */
+  draftForm: { draftKey: string; saveForm: () => void; confirmClose: () => Promise<boolean> };
+}
+
+/** A screen that edits a record: Save, the draft status, and a question before changes are lost. */
+export function FormScreen({ draftForm, actions, ...screenProps }: FormScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  useLeaveGuard(draftForm.confirmClose);
+  return (
+    <Screen
+      {...screenProps}
+      onBack={navigation.goBack}
+      headerContent={<DraftStatus draftKey={draftForm.draftKey} />}
+      actions={
+        <>
+          {actions}
+          <Button isCompact label={t('common.save')} onPress={draftForm.saveForm} />
+        </>
+      }
+    />
+  );
+}

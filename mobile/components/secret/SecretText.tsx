@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '../../theme/tokens';
+import { AppText } from '../AppText';
+
+const DIGIT_OR_SYMBOL_RUN = /(\d+|[!-/:-@[-`{-~]+)/;
+
+/** `split` with a capture group puts the captured runs at odd indexes. */
+function getRunColor(run: string, index: number): ColorName {
+  if (index % 2 === 0) return 'text';
+  return /\d/.test(run) ? 'primary' : 'rose';
+}
+
+/** A password in monospace, with digits and symbols coloured so that none is mistaken for a letter. */
+export function SecretText({ text }: { text: string }) {
+  return (
+    <AppText variant="secret" style={styles.secret}>
+      {text.split(DIGIT_OR_SYMBOL_RUN).map((run, index) => (
+        <AppText key={index} variant="secret" color={getRunColor(run, index)} style={styles.secret}>
+          {run}
+        </AppText>
+      ))}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ secret: { writingDirection: 'ltr' } });

@@ -1,0 +1,130 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useEffect, useRef, useState } from 'react';
+import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { usePrompts } from '../state/prompts';
+import { useAdapters, useSession } from '../state/services';
+import { useToasts } from '../state/toasts';
+import { useFreeLimit } from './useFreeLimit';
+import { useSessionAction } from './useSessionAction';
+
+export interface FormDraft<Values> {
+  recordId: string;
+  values: Values;
+}
+
+interface DraftFormOptions<Values extends FieldValues, Output extends FieldValues> {
+  /** Names the draft of a new record, so that reopening the form always finds it. */
+  formName: string;
+  /** The record being edited, or undefined for a new one. */
+  recordId: string | undefined;
+  initialValues: Values;
+  schema: z.ZodType<Output, Values>;
+  /** Stores the record and deletes `draftKey` in one transaction. Any status but `saved` keeps the form. */
+  saveValues: (recordId: string, values: Output, draftKey: string) => Promise<{ status: string }>;
+  /** Returns the message for a validation issue, or undefined for the generic one. */
+  describeIssue?: (issue: z.core.$ZodRawIssue) => string | undefined;
+  onClose: () => void;
+}
+
+function describeGenericIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
+  if (issue.code === 'too_big') return t('form.tooLong', { maxLength: Number(issue.maximum) });
+  return t(issue.code === 'too_small' ? 'form.required' : 'form.invalid');
+}
+
+/** A react-hook-form form whose values are kept as an encrypted draft until saved or discarded. */
+export function useDraftForm<Values extends FieldValues, Output extends FieldValues>(
+  options: DraftFormOptions<Values, Output>,
+) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const { drafts, records } = useSession();
+  const { promptDecision } = usePrompts();
+  const { showToast } = useToasts();
+  const { retryAfterPurchase } = useFreeLimit();
+  const isFinished = useRef(false);
+
+  const [{ draftKey, recordId, defaultValues, initialJson }] = useState(() => {
+    const key = options.recordId ?? `new/${options.formName}`;
+    const draft = drafts.getDraft<FormDraft<Values>>(key);
+    return {
+      draftKey: key,
+      recordId: options.recordId ?? draft?.recordId ?? records.createRecordId(),
+      defaultValues: { ...options.initialValues, ...draft?.values } as DefaultValues<Values>,
+      initialJson: JSON.stringify(options.initialValues),
+    };
+  });
+
+  const form = useForm<Values, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(options.schema, {
+      error: (issue) => options.describeIssue?.(issue) ?? describeGenericIssue(issue, t),
+    }),
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (!isFinished.current) drafts.setDraft(draftKey, { recordId, values });
+        },
+      }),
+    [form, drafts, draftKey, recordId],
+  );
+
+  /** Validates and stores the values. Resolves to true when they were saved. */
+  async function submitForm(): Promise<boolean> {
+    await form.handleSubmit(
+      async (values) => {
+        try {
+          const { status } = await retryAfterPurchase(() =>
+            options.saveValues(recordId, values, draftKey),
+          );
+          isFinished.current = status === 'saved';
+          if (isFinished.current) haptics?.playFeedback('success');
+        } catch {
+          showToast({ message: t('errors.saveFailed'), tone: 'error' });
+        }
+      },
+      () => haptics?.playFeedback('error'),
+    )();
+    return isFinished.current;
+  }
+
+  /** Asks what to do with unsaved changes. Resolves to true when the form may close. */
+  async function confirmClose(): Promise<boolean> {
+    if (isFinished.current) return true;
+    if (JSON.stringify(form.getValues()) !== initialJson) {
+      const decision = await promptDecision({
+        title: t('form.leaveTitle'),
+        actions: [
+          { value: 'save', label: t('common.save') },
+          { value: 'discard', label: t('form.discard'), variant: 'danger' },
+        ],
+        cancelLabel: t('form.keepEditing'),
+      });
+      if (decision !== 'discard') return decision === 'save' && submitForm();
+    }
+    isFinished.current = true;
+    // A draft that cannot be deleted is only offered again, so the form closes regardless.
+    await Promise.allSettled([drafts.deleteDraft(draftKey)]);
+    return true;
+  }
+
+  const [saveForm, isSaving] = useSessionAction(
+    async () => (await submitForm()) && options.onClose(),
+  );
+  const [requestClose] = useSessionAction(async () => (await confirmClose()) && options.onClose());
+
+  /** Closes without a question, after the record was deleted together with its draft. */
+  function closeForm() {
+    isFinished.current = true;
+    options.onClose();
+  }
+
+  return { form, recordId, draftKey, isSaving, saveForm, confirmClose, requestClose, closeForm };
+}

@@ -1,0 +1,26 @@
+import { countLimitedItems, FREE_ITEM_LIMIT } from '../../src/billing/freeLimit';
+import { usePrompts } from '../state/prompts';
+import { useSession } from '../state/services';
+import { useDeviceSettings } from './useDeviceSettings';
+
+export function useFreeLimit() {
+  const { records } = useSession();
+  const { purchased } = useDeviceSettings();
+  const { promptPurchase } = usePrompts();
+
+  /** Await it before opening the form of a new vault item or log entry. It may show the paywall. */
+  async function ensureItemAllowed(): Promise<boolean> {
+    if (purchased) return true;
+    return countLimitedItems(await records.waitUntilLoaded()) < FREE_ITEM_LIMIT || promptPurchase();
+  }
+
+  /** Runs `write`, and once more if it reached the free limit and the user then purchased. */
+  async function retryAfterPurchase<Result extends { status: string }>(
+    write: () => Promise<Result>,
+  ): Promise<Result> {
+    const result = await write();
+    return result.status === 'limitReached' && (await promptPurchase()) ? write() : result;
+  }
+
+  return { ensureItemAllowed, retryAfterPurchase };
+}

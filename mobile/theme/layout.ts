@@ -1,0 +1,17 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { sizes, spacing } from './tokens';
+
+/** Flexbox arrangements that most screens need. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  stack: { gap: spacing.md },
+});
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= sizes.wideBreakpoint;
+}
