@@ -1,0 +1,68 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary, ErrorScreen } from './components/ErrorBoundary';
+import { useStartup } from './hooks/useStartup';
+import { createI18n } from './locales/i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Adapters } from './state/adapters';
+import { AppearanceProvider } from './state/appearance';
+import { AdaptersContext, ServicesContext } from './state/services';
+import { fontAssets } from './theme/fonts';
+
+interface AppProps {
+  adapters: Adapters;
+  /** Called when the first screen has rendered. */
+  onReady?: () => void;
+}
+
+function Startup({ onReady }: Pick<AppProps, 'onReady'>) {
+  const { t } = useTranslation();
+  const { startup, retryStartup } = useStartup();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isLoading = startup.status === 'loading' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) onReady?.();
+  }, [isLoading, onReady]);
+
+  if (isLoading) return null;
+  if (startup.status !== 'ready')
+    return (
+      <ErrorScreen
+        title={t('errors.startTitle')}
+        message={t('errors.startMessage')}
+        onRetry={retryStartup}
+      />
+    );
+  return (
+    <ServicesContext value={startup.services}>
+      <ErrorBoundary onReset={() => startup.services.sessionManager.lock()}>
+        <RootNavigator />
+      </ErrorBoundary>
+    </ServicesContext>
+  );
+}
+
+export function App({ adapters, onReady }: AppProps) {
+  const [i18n] = useState(createI18n);
+  return (
+    <AdaptersContext value={adapters}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppearanceProvider>
+                <Startup onReady={onReady} />
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </AdaptersContext>
+  );
+}
