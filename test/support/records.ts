@@ -1,6 +1,6 @@
 import type { RecordContent } from '../../src/records/record';
-import type { Session } from '../../src/session/session';
-import { putRecordContent } from '../../src/storage/recordTransaction';
+
+export { addRecords } from '../../dev/sample/addRecords';
 
 export function buildNote(overrides: Partial<RecordContent<'note'>> = {}): RecordContent<'note'> {
   return {
@@ -32,19 +32,4 @@ export function buildPasswordItem(
     note: '',
     ...overrides,
   };
-}
-
-/** Stores the records in one transaction and returns their ids. */
-export async function addRecords({ records }: Session, contents: RecordContent[]) {
-  const recordIds: string[] = [];
-  const { status } = await records.runTransaction(async (transaction) => {
-    for (const content of contents) {
-      const recordId = records.createRecordId();
-      recordIds.push(recordId);
-      await putRecordContent(transaction, recordId, content);
-    }
-    return { status: 'saved' };
-  });
-  if (status !== 'saved') throw new Error(`Expected status "saved", received "${status}"`);
-  return recordIds;
 }

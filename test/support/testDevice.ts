@@ -1,4 +1,5 @@
 import { FakeBiometrics } from '../../dev/fakes/fakeBiometrics';
+import { FakePermissions } from '../../dev/fakes/fakePermissions';
 import { CHEAP_KDF_PARAMETERS, createNodeCrypto } from '../adapters/nodeCrypto';
 import { TestDisk } from '../adapters/testDisk';
 import { FakeClipboard } from '../fakes/fakeClipboard';
@@ -26,6 +27,7 @@ export function createTestDevice(platform: PhonePlatform = 'android') {
     kdfParameters: CHEAP_KDF_PARAMETERS,
     clipboard: new FakeClipboard(clock, lifecycle),
     biometrics: new FakeBiometrics(),
+    permissions: new FakePermissions(),
     deviceLocale: {
       languageTags: ['en-GB'],
       regionCode: 'IE',

@@ -1,0 +1,78 @@
+import { get, set } from 'idb-keyval';
+
+import type { Adapters } from '../mobile/state/adapters';
+import type { Clipboard } from '../src/ports/clipboard';
+import type { Lifecycle, LifecycleEvent } from '../src/ports/lifecycle';
+import { createBrowserAdapters } from './adapters/browserAdapters';
+import type { DevMenu } from './devMenu';
+import { BIOMETRIC_OUTCOMES, FakeBiometrics } from './fakes/fakeBiometrics';
+import { FakePermissions, PERMISSION_OUTCOMES } from './fakes/fakePermissions';
+
+function createDevBiometrics(menu: DevMenu): FakeBiometrics {
+  const biometrics = new FakeBiometrics({
+    readKey: () => get('biometricKey'),
+    writeKey: (key) => set('biometricKey', key),
+  });
+  menu.addChoice(
+    'Face unlock result',
+    BIOMETRIC_OUTCOMES,
+    (outcome) => (biometrics.outcome = outcome),
+  );
+  return biometrics;
+}
+
+function createDevPermissions(menu: DevMenu): FakePermissions {
+  const permissions = new FakePermissions();
+  menu.addChoice('Permission result', PERMISSION_OUTCOMES, (outcome) => {
+    permissions.outcome = outcome;
+    permissions.grantedNames.clear();
+  });
+  return permissions;
+}
+
+function addBackgroundAction(lifecycle: Lifecycle, menu: DevMenu): Lifecycle {
+  const listeners = new Set<(event: LifecycleEvent) => void>();
+  menu.addAction('Leave the app and come back', () => {
+    for (const event of ['background', 'active'] as const)
+      listeners.forEach((listener) => listener(event));
+  });
+  return {
+    ...lifecycle,
+    subscribe(listener) {
+      listeners.add(listener);
+      const unsubscribe = lifecycle.subscribe(listener);
+      return () => {
+        listeners.delete(listener);
+        unsubscribe();
+      };
+    },
+  };
+}
+
+function addWriteFailureChoice(clipboard: Clipboard, menu: DevMenu): Clipboard {
+  let shouldFail = false;
+  menu.addChoice(
+    'Copy result',
+    ['success', 'failed'],
+    (outcome) => (shouldFail = outcome === 'failed'),
+  );
+  return {
+    ...clipboard,
+    async writeSecret(text, timeoutMs) {
+      if (shouldFail) throw new Error('Injected clipboard write failure');
+      await clipboard.writeSecret(text, timeoutMs);
+    },
+  };
+}
+
+/** Real encryption and storage in the browser, and stand-ins for what only a phone has. */
+export function createDevAdapters(menu: DevMenu): Adapters {
+  const adapters = createBrowserAdapters();
+  return {
+    ...adapters,
+    lifecycle: addBackgroundAction(adapters.lifecycle, menu),
+    clipboard: addWriteFailureChoice(adapters.clipboard, menu),
+    biometrics: createDevBiometrics(menu),
+    permissions: createDevPermissions(menu),
+  };
+}

@@ -1,0 +1,19 @@
+import type { CoreAdapters } from '../../src/ports/adapters';
+import { confirmRecoveryCode } from '../../src/session/recovery';
+import { SessionManager } from '../../src/session/sessionManager';
+import { SAMPLE_PASSWORD } from './samplePassword';
+import { addSamplePasswords } from './samplePasswordItems';
+
+/** Creates a purchased book with sample content. An existing book is left as it is. */
+export async function createSampleBook(adapters: CoreAdapters): Promise<void> {
+  const manager = await SessionManager.open(adapters);
+  const result =
+    manager.state.getValue().status === 'setup' ? await manager.createBook(SAMPLE_PASSWORD) : null;
+  if (result?.status === 'unlocked') {
+    const { session } = result;
+    await confirmRecoveryCode(session);
+    await manager.device.registry.applyChange(() => ({ settings: { purchased: true } }));
+    await addSamplePasswords(session);
+  }
+  await manager.close();
+}
