@@ -7,6 +7,11 @@ import { createBrowserAdapters } from './adapters/browserAdapters';
 import type { DevMenu } from './devMenu';
 import { BIOMETRIC_OUTCOMES, FakeBiometrics } from './fakes/fakeBiometrics';
 import { FakePermissions, PERMISSION_OUTCOMES } from './fakes/fakePermissions';
+import { createDevNotesAdapters } from './features/notes';
+import { createDevVaultAdapters } from './features/vault';
+import { createDevSettingsAdapters } from './features/settings';
+import { createDevBackupAdapters } from './features/backup';
+import { createDevWatchAdapters } from './features/watch';
 
 function createDevBiometrics(menu: DevMenu): FakeBiometrics {
   const biometrics = new FakeBiometrics({
@@ -74,5 +79,10 @@ export function createDevAdapters(menu: DevMenu): Adapters {
     clipboard: addWriteFailureChoice(adapters.clipboard, menu),
     biometrics: createDevBiometrics(menu),
     permissions: createDevPermissions(menu),
+    ...createDevNotesAdapters(menu, adapters),
+    ...createDevVaultAdapters(menu, adapters),
+    ...createDevSettingsAdapters(menu, adapters),
+    ...createDevBackupAdapters(menu, adapters),
+    ...createDevWatchAdapters(menu, adapters),
   };
 }

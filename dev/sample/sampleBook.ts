@@ -1,6 +1,10 @@
 import type { CoreAdapters } from '../../src/ports/adapters';
 import { confirmRecoveryCode } from '../../src/session/recovery';
 import { SessionManager } from '../../src/session/sessionManager';
+import { addSampleNotes } from './sampleNotes';
+import { addSampleVaultItems } from './sampleVaultItems';
+import { addSampleLogs } from './sampleLogs';
+import { addSampleSpending } from './sampleSpending';
 import { SAMPLE_PASSWORD } from './samplePassword';
 import { addSamplePasswords } from './samplePasswordItems';
 
@@ -14,6 +18,10 @@ export async function createSampleBook(adapters: CoreAdapters): Promise<void> {
     await confirmRecoveryCode(session);
     await manager.device.registry.applyChange(() => ({ settings: { purchased: true } }));
     await addSamplePasswords(session);
+    await addSampleSpending(session);
+    await addSampleLogs(session);
+    await addSampleVaultItems(session);
+    await addSampleNotes(session);
   }
   await manager.close();
 }

@@ -8,6 +8,11 @@ import { systemClock } from './clock';
 import { phoneCrypto } from './crypto';
 import { openPhoneDatabase } from './database';
 import { getDeviceLocale } from './deviceLocale';
+import { createPhoneNotesAdapters } from './features/notes';
+import { createPhoneVaultAdapters } from './features/vault';
+import { createPhoneSettingsAdapters } from './features/settings';
+import { createPhoneBackupAdapters } from './features/backup';
+import { createPhoneWatchAdapters } from './features/watch';
 import { phoneFiles } from './files';
 import { phoneHaptics } from './haptics';
 import { phoneKeepAwake } from './keepAwake';
@@ -29,5 +34,10 @@ export function createPhoneAdapters(): Adapters {
     lifecycle: phoneLifecycle,
     openDatabase: openPhoneDatabase,
     permissions: phonePermissions,
+    ...createPhoneNotesAdapters(),
+    ...createPhoneVaultAdapters(),
+    ...createPhoneSettingsAdapters(),
+    ...createPhoneBackupAdapters(),
+    ...createPhoneWatchAdapters(),
   };
 }

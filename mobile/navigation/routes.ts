@@ -5,11 +5,16 @@ import { LockScreen } from '../screens/lock/LockScreen';
 import { RecoveryScreen } from '../screens/lock/RecoveryScreen';
 import { ChangePasswordScreen } from '../screens/me/ChangePasswordScreen';
 import { NewRecoveryCodeScreen } from '../screens/me/NewRecoveryCodeScreen';
-import { NoteEditorScreen } from '../screens/notes/NoteEditorScreen';
 import { SetupPasswordScreen } from '../screens/setup/SetupPasswordScreen';
 import { WelcomeScreen } from '../screens/setup/WelcomeScreen';
-import { PasswordDetailScreen } from '../screens/vault/password/PasswordDetailScreen';
-import { PasswordFormScreen } from '../screens/vault/password/PasswordFormScreen';
+import { notesRoutes } from './features/notes';
+import { vaultRoutes } from './features/vault';
+import { recordsRoutes } from './features/records';
+import { spendingRoutes } from './features/spending';
+import { settingsRoutes } from './features/settings';
+import { backupRoutes } from './features/backup';
+import { watchRoutes } from './features/watch';
+import { desktopRoutes } from './features/desktop';
 import { HomeScreen } from './HomeScreen';
 
 /**
@@ -21,9 +26,14 @@ export const routeTable = {
   locked: { Lock: LockScreen, Recovery: RecoveryScreen },
   unlocked: {
     Home: HomeScreen,
-    NoteEditor: NoteEditorScreen,
-    PasswordDetail: PasswordDetailScreen,
-    PasswordForm: PasswordFormScreen,
+    ...notesRoutes,
+    ...vaultRoutes,
+    ...recordsRoutes,
+    ...spendingRoutes,
+    ...settingsRoutes,
+    ...backupRoutes,
+    ...watchRoutes,
+    ...desktopRoutes,
     ChangePassword: ChangePasswordScreen,
     NewRecoveryCode: NewRecoveryCodeScreen,
   },

@@ -6,11 +6,30 @@ import { FakeClipboard } from '../fakes/fakeClipboard';
 import { FakeClock } from '../fakes/fakeClock';
 import { FakeLifecycle, type PhonePlatform } from '../fakes/fakeLifecycle';
 import { registerCleanup } from './cleanup';
+import { createTestNotesAdapters } from './features/notes';
+import { createTestVaultAdapters } from './features/vault';
+import { createTestSettingsAdapters } from './features/settings';
+import { createTestBackupAdapters } from './features/backup';
+import { createTestWatchAdapters } from './features/watch';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
 /** The adapters of a fresh install: real encryption, SQLite and files, and fakes of the OS. */
 export function createTestDevice(platform: PhonePlatform = 'android') {
+  const device = createCoreTestDevice(platform);
+  return {
+    ...device,
+    ...createTestNotesAdapters(device),
+    ...createTestVaultAdapters(device),
+    ...createTestSettingsAdapters(device),
+    ...createTestBackupAdapters(device),
+    ...createTestWatchAdapters(device),
+  };
+}
+
+export type CoreTestDevice = ReturnType<typeof createCoreTestDevice>;
+
+function createCoreTestDevice(platform: PhonePlatform) {
   const disk = new TestDisk();
   const clock = new FakeClock();
   const lifecycle = new FakeLifecycle(platform, clock);

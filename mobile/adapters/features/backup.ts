@@ -1,0 +1,5 @@
+import type { BackupAdapters } from '../../state/features/backup';
+
+export function createPhoneBackupAdapters(): BackupAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotesAdapters } from '../../state/features/notes';
+
+export function createPhoneNotesAdapters(): NotesAdapters {
+  return {};
+}

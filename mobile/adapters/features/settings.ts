@@ -1,0 +1,5 @@
+import type { SettingsAdapters } from '../../state/features/settings';
+
+export function createPhoneSettingsAdapters(): SettingsAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VaultAdapters } from '../../state/features/vault';
+
+export function createPhoneVaultAdapters(): VaultAdapters {
+  return {};
+}

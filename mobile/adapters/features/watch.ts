@@ -1,0 +1,5 @@
+import type { WatchAdapters } from '../../state/features/watch';
+
+export function createPhoneWatchAdapters(): WatchAdapters {
+  return {};
+}

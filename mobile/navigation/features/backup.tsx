@@ -1,0 +1,3 @@
+export const backupRoutes = {};
+
+export function useBackupEffects(): void {}

@@ -1,0 +1,3 @@
+export const desktopRoutes = {};
+
+export function useDesktopEffects(): void {}

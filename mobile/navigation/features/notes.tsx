@@ -1,0 +1,5 @@
+import { NoteEditorScreen } from '../../screens/notes/NoteEditorScreen';
+
+export const notesRoutes = { NoteEditor: NoteEditorScreen };
+
+export function useNotesEffects(): void {}

@@ -1,0 +1,3 @@
+export const recordsRoutes = {};
+
+export function useRecordsEffects(): void {}

@@ -1,0 +1,3 @@
+export const settingsRoutes = {};
+
+export function useSettingsEffects(): void {}

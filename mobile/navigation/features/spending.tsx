@@ -1,0 +1,3 @@
+export const spendingRoutes = {};
+
+export function useSpendingEffects(): void {}

@@ -1,0 +1,3 @@
+export const watchRoutes = {};
+
+export function useWatchEffects(): void {}

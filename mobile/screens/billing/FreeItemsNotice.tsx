@@ -1,0 +1,3 @@
+export function FreeItemsNotice() {
+  return null;
+}

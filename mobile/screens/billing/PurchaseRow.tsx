@@ -1,0 +1,3 @@
+export function PurchaseRow() {
+  return null;
+}

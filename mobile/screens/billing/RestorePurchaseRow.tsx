@@ -1,0 +1,3 @@
+export function RestorePurchaseRow() {
+  return null;
+}

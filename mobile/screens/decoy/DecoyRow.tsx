@@ -1,0 +1,3 @@
+export function DecoyRow() {
+  return null;
+}

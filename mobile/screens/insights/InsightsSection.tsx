@@ -1,0 +1,3 @@
+export function InsightsSection() {
+  return null;
+}

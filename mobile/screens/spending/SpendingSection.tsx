@@ -1,0 +1,3 @@
+export function SpendingSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchRow() {
+  return null;
+}

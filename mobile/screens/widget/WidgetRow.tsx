@@ -1,0 +1,3 @@
+export function WidgetRow() {
+  return null;
+}

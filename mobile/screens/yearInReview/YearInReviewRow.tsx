@@ -1,0 +1,3 @@
+export function YearInReviewRow() {
+  return null;
+}

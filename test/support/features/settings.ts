@@ -1,0 +1,3 @@
+import type { CoreTestDevice } from '../testDevice';
+
+export const createTestSettingsAdapters: (device: CoreTestDevice) => object = () => ({});
