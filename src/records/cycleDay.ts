@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { CalendarDay } from '../common/calendarDay';
 import {
   baseRecordSchema,
   calendarDaySchema,
@@ -7,15 +8,48 @@ import {
   paragraphSchema,
 } from './baseRecord';
 
+/** Records store indexes into these two lists, so their order is part of the storage format. */
+export const FLOW_LEVELS = ['none', 'light', 'medium', 'heavy'] as const;
+export const SYMPTOMS = [
+  'cramps',
+  'headache',
+  'backPain',
+  'bloating',
+  'tenderBreasts',
+  'acne',
+  'tiredness',
+  'nausea',
+  'cravings',
+  'poorSleep',
+  'moodSwings',
+  'anxiety',
+  'irritability',
+  'lowMood',
+  'dizziness',
+  'diarrhoea',
+  'constipation',
+  'spotting',
+] as const;
+
 export const cycleDaySchema = baseRecordSchema.extend({
   type: z.literal('cycleDay'),
   date: calendarDaySchema,
-  /** 0 is none, 3 is heavy. A day with a flow above 0 is a period day. */
-  flow: z.int().min(0).max(3),
-  symptoms: z.array(z.int().min(0).max(17)),
+  flow: z.int().min(0).lt(FLOW_LEVELS.length),
+  symptoms: z.array(z.int().min(0).lt(SYMPTOMS.length)),
   note: paragraphSchema,
 });
 
 export function summarizeCycleDay(day: z.infer<typeof cycleDaySchema>) {
   return { ...createBaseSummary(day, day.date), flow: day.flow, symptoms: day.symptoms };
+}
+
+/** Any flow makes a period day. Spotting is a symptom, and does not. */
+export function isPeriodDay({ flow }: { flow: number }): boolean {
+  return flow > 0;
+}
+
+export function listPeriodDates(
+  cycleDays: readonly { date: CalendarDay; flow: number }[],
+): CalendarDay[] {
+  return cycleDays.filter(isPeriodDay).map(({ date }) => date);
 }
