@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import type { BaseRecord } from './baseRecord';
+import { type BaseRecord, createBaseSummary } from './baseRecord';
+import { captureReceiptSchema } from './captureReceipt';
 import { cardSchema, summarizeCard } from './card';
 import { cycleDaySchema, summarizeCycleDay } from './cycleDay';
 import { documentSchema, summarizeDocument } from './document';
@@ -32,6 +33,7 @@ export const recordSchema = z.discriminatedUnion('type', [
   transactionSchema,
   categorySchema,
   accountSchema,
+  captureReceiptSchema,
 ]);
 
 export type StoredRecord = z.infer<typeof recordSchema>;
@@ -71,5 +73,7 @@ export function summarizeRecord(record: StoredRecord) {
       return summarizeCategory(record);
     case 'account':
       return summarizeAccount(record);
+    case 'captureReceipt':
+      return createBaseSummary(record);
   }
 }

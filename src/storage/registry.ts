@@ -2,6 +2,7 @@ import { JobQueue } from '../common/jobQueue';
 import { createObservable, type MutableObservable, type Observable } from '../common/observable';
 import type { KdfParameters } from '../ports/crypto';
 import type { Database, OpenDatabase, SqlStatement } from '../ports/database';
+import type { Shortcut } from '../shortcuts/shortcutLink';
 import { type Migrations, openMigratedDatabase } from './migrations';
 import { REGISTRY_PATH } from './paths';
 
@@ -38,6 +39,11 @@ export interface DeviceSettings {
   purchased: boolean;
   /** The data key of the space that last enabled biometrics, as a hexadecimal envelope. */
   wrappedKeyByBiometrics: string | null;
+  /** The Base64 capture key and the default currency of the space that last paired the watch. */
+  watchPairing: { publicKey: string; currency: string } | null;
+  widgetShortcuts: Shortcut[];
+  /** The shortcut of the iOS lock-screen control and the Android quick-settings tile. */
+  controlShortcut: Shortcut;
 }
 
 const DEFAULT_SETTINGS: DeviceSettings = {
@@ -45,6 +51,9 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   lockUntilMs: null,
   purchased: false,
   wrappedKeyByBiometrics: null,
+  watchPairing: null,
+  widgetShortcuts: ['note', 'transaction'],
+  controlShortcut: 'note',
 };
 
 export interface RegistryContent {

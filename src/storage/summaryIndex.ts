@@ -19,6 +19,7 @@ const EMPTY_LISTS: SummaryLists = {
   transaction: [],
   category: [],
   account: [],
+  captureReceipt: [],
   deleted: [],
 };
 

@@ -1,3 +1,6 @@
 import type { DeviceContext } from '../session/deviceContext';
 
-export const unpairWatch: (device: DeviceContext) => Promise<void> = async () => {};
+/** Captures that are already sealed still reach the space that they were sealed to. */
+export function unpairWatch({ registry }: DeviceContext): Promise<void> {
+  return registry.applyChange(() => ({ settings: { watchPairing: null } }));
+}
