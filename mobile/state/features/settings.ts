@@ -1,1 +1,5 @@
-export type SettingsAdapters = object;
+import type { Billing } from '../../../src/ports/billing';
+
+export interface SettingsAdapters {
+  billing?: Billing;
+}
