@@ -48,6 +48,20 @@ export const logoColors = {
   keyhole: '#BFE3FF',
 };
 
+/** A bank card looks the same in both themes. `gradients` is indexed by its `colorIndex`. */
+export const cardColors = {
+  gradients: [
+    { name: 'blue', start: '#1F6FEB', end: '#0B2E7A' },
+    { name: 'green', start: '#0C8060', end: '#053F38' },
+    { name: 'purple', start: '#7A4FE0', end: '#2F1A78' },
+    { name: 'rose', start: '#CC3D6E', end: '#651438' },
+    { name: 'amber', start: '#A0640F', end: '#573104' },
+    { name: 'slate', start: '#46546A', end: '#151C28' },
+  ],
+  chip: { start: '#F3DFA2', end: '#C9A04E' },
+  text: '#FFFFFF',
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { tile: 12, field: 14, panel: 20, sheet: 28, pill: 999 };
 

@@ -14,6 +14,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
   /** The field that the return key moves to. */
   nextName?: FieldPath<Values>;
   rules?: ControllerProps<Values>['rules'];
+  /** Rewrites the text as it is typed. */
+  formatText?: (text: string) => string;
 }
 
 /** A `TextField` bound to a string value of a react-hook-form form. Typing re-renders it alone. */
@@ -22,6 +24,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   nextName,
   rules,
+  formatText,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
   const nextFieldProps: Partial<TextFieldProps> | undefined = nextName && {
@@ -40,7 +43,7 @@ export function FormTextField<Values extends FieldValues, Output>({
           {...fieldProps}
           ref={ref}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(formatText ? formatText(text) : text)}
           onBlur={onBlur}
           errorMessage={fieldState.error?.message}
         />

@@ -37,6 +37,8 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** For a sheet that draws its own heading. The title still labels the dialog. */
   isTitleHidden?: boolean;
+  /** Fills the window and does not scroll, for content with gestures of its own. */
+  isFullScreen?: boolean;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   onClose: () => void;
@@ -71,7 +73,14 @@ function useAndroidBackButton(onBack: () => void): void {
   }, []);
 }
 
-function SheetSurface({ title, isTitleHidden, footer, onClose, children }: SheetProps) {
+function SheetSurface({
+  title,
+  isTitleHidden,
+  isFullScreen,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -106,6 +115,7 @@ function SheetSurface({ title, isTitleHidden, footer, onClose, children }: Sheet
           style={[
             styles.surface,
             isWide && styles.dialog,
+            isFullScreen && styles.fullScreen,
             {
               backgroundColor: palette.surface,
               borderColor: palette.border,
@@ -129,7 +139,11 @@ function SheetSurface({ title, isTitleHidden, footer, onClose, children }: Sheet
               )}
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            scrollEnabled={!isFullScreen}
+            contentContainerStyle={[styles.content, isFullScreen && layout.fill]}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -175,6 +189,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.sheet,
   },
+  fullScreen: { flexGrow: 1, maxWidth: sizes.wideBreakpoint },
   header: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
