@@ -35,7 +35,43 @@ class Entry {
   }
 }
 
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w' };
+
+class FileHandle {
+  offset = 0;
+
+  constructor(private readonly descriptor: number) {}
+
+  get size() {
+    return fs.fstatSync(this.descriptor).size;
+  }
+
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readBytes(length: number) {
+    const bytes = new Uint8Array(length);
+    const byteCount = fs.readSync(this.descriptor, bytes, 0, length, this.offset);
+    this.offset += byteCount;
+    return bytes.slice(0, byteCount);
+  }
+
+  writeBytes(bytes: Uint8Array) {
+    this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
+  }
+
+  close() {
+    fs.closeSync(this.descriptor);
+  }
+}
+
 export class File extends Entry {
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  open(mode = FileMode.ReadWrite) {
+    return new FileHandle(fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+'));
+  }
+
   create({ overwrite = false } = {}) {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }

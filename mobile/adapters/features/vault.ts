@@ -1,5 +1,11 @@
-import type { VaultAdapters } from '../../state/features/vault';
+import { createPhoneNotifications } from '../notifications';
+import { PhoneDocumentCamera } from '../PhoneDocumentCamera';
+import { createPhonePhotoLibrary } from '../photos';
 
-export function createPhoneVaultAdapters(): VaultAdapters {
-  return {};
+export function createPhoneVaultAdapters() {
+  return {
+    DocumentCamera: PhoneDocumentCamera,
+    notifications: createPhoneNotifications(),
+    photoLibrary: createPhonePhotoLibrary(),
+  };
 }

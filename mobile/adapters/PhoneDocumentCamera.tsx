@@ -1,0 +1,31 @@
+import { CameraView } from 'expo-camera';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { useImperativeHandle, useRef } from 'react';
+
+import { getCenterCrop } from '../../src/vault/photoFormat';
+import type { DocumentCameraProps } from '../state/documentCamera';
+import { importPhoto } from './photos';
+
+export function PhoneDocumentCamera({ ref, aspectRatio, onReady, onError }: DocumentCameraProps) {
+  const cameraView = useRef<CameraView>(null);
+
+  async function openCapturedImage() {
+    // `pictureRef` keeps the full-size picture in memory instead of writing it to the cache.
+    const picture = await cameraView.current?.takePictureAsync({ pictureRef: true });
+    if (!picture) return null;
+    // The view shows the centre of the sensor, and Android captures all of it.
+    return ImageManipulator.manipulate(picture).crop(getCenterCrop(picture, aspectRatio));
+  }
+
+  useImperativeHandle(ref, () => ({ capturePhoto: () => importPhoto(openCapturedImage) }));
+
+  return (
+    <CameraView
+      ref={cameraView}
+      facing="back"
+      onCameraReady={onReady}
+      onMountError={onError}
+      style={{ aspectRatio }}
+    />
+  );
+}
