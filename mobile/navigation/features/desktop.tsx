@@ -1,3 +1,12 @@
-export const desktopRoutes = {};
+import { DesktopGuideScreen } from '../../screens/desktop/DesktopGuideScreen';
+import { useEvictionWarning } from '../../screens/desktop/useEvictionWarning';
+import { useGuardedFieldCopies } from '../../screens/desktop/useGuardedFieldCopies';
+import { useLockShortcut } from '../../screens/desktop/useLockShortcut';
 
-export function useDesktopEffects(): void {}
+export const desktopRoutes = { DesktopGuide: DesktopGuideScreen };
+
+export function useDesktopEffects(): void {
+  useEvictionWarning();
+  useGuardedFieldCopies();
+  useLockShortcut();
+}

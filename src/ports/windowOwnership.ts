@@ -1,0 +1,9 @@
+import type { Observable } from '../common/observable';
+
+/** Exclusive use of the storage, on a device that can open the app in several windows. */
+export interface WindowOwnership {
+  /** `waiting` becomes `owner` when the owning window closes. */
+  status: Observable<'checking' | 'waiting' | 'owner'>;
+  /** Makes this window the owner. The previous owner restarts as a waiting window. */
+  takeOwnership(): void;
+}
