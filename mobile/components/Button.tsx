@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import type { ShortcutName } from '../../src/ports/keyboardShortcuts';
+import { useKeyboardShortcut } from '../hooks/useKeyboardShortcut';
 import { layout } from '../theme/layout';
 import { usePalette } from '../theme/theme';
 import { applyOpacity, radii, sizes, spacing } from '../theme/tokens';
@@ -24,6 +26,7 @@ interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  shortcut?: ShortcutName;
 }
 
 export function Button({
@@ -34,7 +37,9 @@ export function Button({
   isCompact,
   isLoading,
   isDisabled,
+  shortcut,
 }: ButtonProps) {
+  useKeyboardShortcut(isDisabled ? undefined : shortcut, onPress);
   const palette = usePalette();
   const color = LABEL_COLORS[variant];
   const isSmall = isCompact ?? variant === 'text';

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import type { ShortcutName } from '../../src/ports/keyboardShortcuts';
+import { useKeyboardShortcut } from '../hooks/useKeyboardShortcut';
 import { layout } from '../theme/layout';
 import { usePalette } from '../theme/theme';
 import { type ColorName, radii, sizes } from '../theme/tokens';
@@ -15,6 +17,7 @@ interface IconButtonProps {
   size?: number;
   isIconFilled?: boolean;
   isDisabled?: boolean;
+  shortcut?: ShortcutName;
 }
 
 export function IconButton({
@@ -26,7 +29,9 @@ export function IconButton({
   size = sizes.touchTarget,
   isIconFilled,
   isDisabled,
+  shortcut,
 }: IconButtonProps) {
+  useKeyboardShortcut(isDisabled ? undefined : shortcut, onPress);
   const palette = usePalette();
   return (
     <Touchable

@@ -1,6 +1,9 @@
 import X from 'lucide-react-native/icons/x';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
+import { useKeyboardShortcut } from '../../hooks/useKeyboardShortcut';
 import { IconButton } from '../IconButton';
 import { TextField } from './TextField';
 
@@ -15,8 +18,11 @@ interface SearchFieldProps {
 
 export function SearchField({ label, query, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  useKeyboardShortcut('search', () => inputRef.current?.focus());
   return (
     <TextField
+      ref={inputRef}
       role="searchbox"
       label={label}
       placeholder={label}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useKeyboardShortcut } from '../../hooks/useKeyboardShortcut';
 import { useLoadStatus } from '../../hooks/useSummaries';
 import { useServices } from '../../state/services';
 import { useSessionSelector } from '../../state/sessionStore';
@@ -41,6 +42,7 @@ export function TabScreen({ title, actions, createAction, children }: TabScreenP
   const { t } = useTranslation();
   const { sessionManager } = useServices();
   const isWide = useIsWideLayout();
+  useKeyboardShortcut('new', createAction.onPress);
   return (
     <ScreenBackground>
       <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>

@@ -23,6 +23,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardShortcut } from '../../hooks/useKeyboardShortcut';
 import { ToastOffsetContext } from '../../state/toasts';
 import { layout, useIsWideLayout } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
@@ -92,6 +93,7 @@ function SheetSurface({
   const registerToastOffset = use(ToastOffsetContext);
   useLayoutEffect(() => registerToastOffset?.('top'), [registerToastOffset]);
   useAndroidBackButton(onClose);
+  useKeyboardShortcut('close', onClose);
 
   return (
     <InertView

@@ -2,6 +2,7 @@ import { type PropsWithChildren, useCallback, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { InertContext } from '../../state/inert';
 import { createRequiredContext } from '../../state/requiredContext';
 import { layout } from '../../theme/layout';
 
@@ -18,7 +19,11 @@ export { useSheetStack };
 /** Hides its children from screen readers and, in a browser, from keyboard focus. */
 export function InertView({ isInert, ...props }: ViewProps & { isInert: boolean }) {
   const inertProps = { 'aria-hidden': isInert, inert: isInert };
-  return <View {...props} {...inertProps} collapsable={false} />;
+  return (
+    <InertContext value={isInert}>
+      <View {...props} {...inertProps} collapsable={false} />
+    </InertContext>
+  );
 }
 
 /** Renders every `Sheet` below it, and makes the content under an open sheet inert. */
