@@ -8,6 +8,7 @@ import { BackupRow } from '../backup/BackupRow';
 import { PurchaseRow } from '../billing/PurchaseRow';
 import { RestorePurchaseRow } from '../billing/RestorePurchaseRow';
 import { DecoyRow } from '../decoy/DecoyRow';
+import { DesktopGuideRow } from '../desktop/DesktopGuideRow';
 import { RecycleBinRow } from '../recycleBin/RecycleBinRow';
 import { TitleSearchRow } from '../titleSearch/TitleSearchRow';
 import { TransferRow } from '../transfer/TransferRow';
@@ -49,6 +50,7 @@ export function MeTab() {
           <AppearanceRow />
           <WidgetRow />
           <WatchRow />
+          <DesktopGuideRow />
         </RowPanel>
         <SectionHeader title={t('appName')} />
         <RowPanel>
