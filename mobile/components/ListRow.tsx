@@ -14,6 +14,8 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** Shown under the subtitle, and never truncated. */
+  footer?: ReactNode;
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   title,
   subtitle,
+  footer,
   leading,
   trailing,
   action,
@@ -46,6 +49,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {footer}
       </View>
       {trailing}
     </>
