@@ -1,5 +1,6 @@
 import type { BackupAdapters } from '../../state/features/backup';
+import { createPhoneBackupFiles } from '../backupFiles';
 
 export function createPhoneBackupAdapters(): BackupAdapters {
-  return {};
+  return { backupFiles: createPhoneBackupFiles() };
 }

@@ -1,1 +1,5 @@
-export type BackupAdapters = object;
+import type { BackupFiles } from '../../../src/ports/backupFiles';
+
+export interface BackupAdapters {
+  backupFiles: BackupFiles;
+}

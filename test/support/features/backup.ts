@@ -1,3 +1,6 @@
+import { FakeBackupFiles } from '../../fakes/fakeBackupFiles';
 import type { CoreTestDevice } from '../testDevice';
 
-export const createTestBackupAdapters: (device: CoreTestDevice) => object = () => ({});
+export function createTestBackupAdapters({ disk }: CoreTestDevice) {
+  return { backupFiles: new FakeBackupFiles(disk.rootDirectory) };
+}

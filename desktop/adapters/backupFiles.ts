@@ -1,0 +1,47 @@
+import type { BackupFiles, OutputFile, TemporaryFile } from '../../src/ports/backupFiles';
+
+/** The browser pages a large Blob out to disk, so a backup is never held in memory whole. */
+function createBlobFile(name: string, initialContent = new Blob()): OutputFile {
+  let content = initialContent;
+  return {
+    name,
+    getByteCount: () => content.size,
+    readRange: async (offset, byteCount) =>
+      new Uint8Array(await content.slice(offset, offset + byteCount).arrayBuffer()),
+    async writeBytes(bytes) {
+      content = new Blob([content, bytes as Uint8Array<ArrayBuffer>], {
+        type: 'application/octet-stream',
+      });
+    },
+    async deleteFile() {
+      content = new Blob();
+    },
+    async saveFile() {
+      const href = URL.createObjectURL(content);
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      URL.revokeObjectURL(href);
+      return 'unknown';
+    },
+  };
+}
+
+function pickFile(): Promise<TemporaryFile | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.addEventListener('cancel', () => resolve(null));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(file ? createBlobFile(file.name, file) : null);
+    });
+    input.click();
+  });
+}
+
+export const browserBackupFiles: BackupFiles = {
+  createFile: async (name) => createBlobFile(name),
+  pickFile,
+  async getFreeByteCount() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};

@@ -1,0 +1,12 @@
+export const UINT32_LENGTH = 4;
+
+/** Big-endian, as is every integer in the backup and transfer formats. */
+export function encodeUint32(value: number): Uint8Array {
+  const bytes = new Uint8Array(UINT32_LENGTH);
+  new DataView(bytes.buffer).setUint32(0, value);
+  return bytes;
+}
+
+export function decodeUint32(bytes: Uint8Array, offset = 0): number {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint32(offset);
+}

@@ -1,0 +1,9 @@
+export interface ByteSource {
+  /** Returns fewer than `byteCount` bytes only at the end of the stream. */
+  readBytes(byteCount: number): Promise<Uint8Array>;
+}
+
+export interface ByteSink {
+  /** Resolves when the sink can accept more, so that a slow sink bounds the memory in use. */
+  writeBytes(bytes: Uint8Array): Promise<void>;
+}
