@@ -76,7 +76,8 @@ export function Screen({
         )}
         {isScrollable ? (
           <KeyboardAwareScrollView
-            bottomOffset={footerHeight + spacing.xxl}
+            // Leaves room for the footer, or for the button under the focused field.
+            bottomOffset={Math.max(footerHeight, sizes.control) + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               columnStyle,
