@@ -9,6 +9,8 @@ import { ErrorBoundary, ErrorScreen } from './components/ErrorBoundary';
 import { useStartup } from './hooks/useStartup';
 import { createI18n } from './locales/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
+import { StoragePersistenceGate } from './screens/desktop/StoragePersistenceGate';
+import { WindowOwnershipGate } from './screens/desktop/WindowOwnershipGate';
 import type { Adapters } from './state/adapters';
 import { AppearanceProvider } from './state/appearance';
 import { AdaptersContext, ServicesContext } from './state/services';
@@ -42,7 +44,9 @@ function Startup({ onReady }: Pick<AppProps, 'onReady'>) {
   return (
     <ServicesContext value={startup.services}>
       <ErrorBoundary onReset={() => startup.services.sessionManager.lock()}>
-        <RootNavigator />
+        <StoragePersistenceGate>
+          <RootNavigator />
+        </StoragePersistenceGate>
       </ErrorBoundary>
     </ServicesContext>
   );
@@ -57,7 +61,9 @@ export function App({ adapters, onReady }: AppProps) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <AppearanceProvider>
-                <Startup onReady={onReady} />
+                <WindowOwnershipGate>
+                  <Startup onReady={onReady} />
+                </WindowOwnershipGate>
               </AppearanceProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
