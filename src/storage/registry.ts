@@ -37,6 +37,8 @@ export interface DeviceSettings {
   failedAttempts: number;
   lockUntilMs: number | null;
   purchased: boolean;
+  /** True from the start of a purchase until the store has accepted its acknowledgement. */
+  hasUnfinishedPurchase: boolean;
   /** The data key of the space that last enabled biometrics, as a hexadecimal envelope. */
   wrappedKeyByBiometrics: string | null;
   /** The Base64 capture key and the default currency of the space that last paired the watch. */
@@ -50,6 +52,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   failedAttempts: 0,
   lockUntilMs: null,
   purchased: false,
+  hasUnfinishedPurchase: false,
   wrappedKeyByBiometrics: null,
   watchPairing: null,
   widgetShortcuts: ['note', 'transaction'],
