@@ -33,7 +33,7 @@ export function assertSignature(header: Uint8Array, magic: Magic): void {
 }
 
 /** A wrong password cannot be told from damage, so both are `invalid`. */
-export type FormatFailure = { status: 'invalid' | 'newerFormat' };
+export type FormatFailure = { status: 'invalid' } | { status: 'newerFormat' };
 
 /** Converts an error caused by the input to a result, and rethrows any other. */
 export function toFormatFailure(error: unknown): FormatFailure {

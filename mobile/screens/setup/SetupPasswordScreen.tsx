@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +15,11 @@ import { useNewPasswordForm } from '../../hooks/useNewPasswordForm';
 import { useServices } from '../../state/services';
 import { sizes } from '../../theme/tokens';
 import { SetupProgress } from './SetupProgress';
+import { requestExistingBookPrompt } from './useExistingBookPrompt';
 
-function SetupPasswordForm() {
+type SetupParams = { hasExistingBook: boolean };
+
+function SetupPasswordForm({ hasExistingBook }: SetupParams) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sessionManager } = useServices();
@@ -24,16 +27,17 @@ function SetupPasswordForm() {
   const [shouldEnableBiometrics, setShouldEnableBiometrics] = useState(false);
 
   const passwordForm = useNewPasswordForm(async (password) => {
-    await sessionManager.createBook(
+    const result = await sessionManager.createBook(
       password,
       shouldEnableBiometrics ? t('biometrics.enablePrompt') : undefined,
     );
+    if (hasExistingBook && result.status === 'unlocked') requestExistingBookPrompt(result.session);
   });
 
   return (
     <Screen
       title={t('setup.title')}
-      subtitle={t('setup.message')}
+      subtitle={t(hasExistingBook ? 'existingBook.setupMessage' : 'setup.message')}
       maxWidth={sizes.formColumn}
       onBack={navigation.goBack}
       headerContent={<SetupProgress step="password" />}
@@ -61,6 +65,6 @@ function SetupPasswordForm() {
   );
 }
 
-export function SetupPasswordScreen() {
-  return <SetupPasswordForm key={useLockCount()} />;
+export function SetupPasswordScreen({ route }: StaticScreenProps<SetupParams>) {
+  return <SetupPasswordForm key={useLockCount()} {...route.params} />;
 }

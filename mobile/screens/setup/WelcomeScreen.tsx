@@ -22,11 +22,20 @@ const FEATURES = [
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const startSetup = (hasExistingBook: boolean) =>
+    navigation.navigate('SetupPassword', { hasExistingBook });
   return (
     <Screen
       maxWidth={sizes.formColumn}
       footer={
-        <Button label={t('welcome.start')} onPress={() => navigation.navigate('SetupPassword')} />
+        <>
+          <Button label={t('welcome.start')} onPress={() => startSetup(false)} />
+          <Button
+            variant="outlined"
+            label={t('existingBook.start')}
+            onPress={() => startSetup(true)}
+          />
+        </>
       }
     >
       <View style={styles.content}>

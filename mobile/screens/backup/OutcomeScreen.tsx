@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/scaffold/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { type ColorName, sizes } from '../../theme/tokens';
+
+interface OutcomeAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface OutcomeScreenProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  message: string;
+  action: OutcomeAction;
+  secondaryAction?: OutcomeAction;
+}
+
+/** How a backup, restore or transfer ended, and what to do next. */
+export function OutcomeScreen({
+  color = 'warning',
+  action,
+  secondaryAction,
+  ...content
+}: OutcomeScreenProps) {
+  const navigation = useNavigation();
+  useAnnouncement(content.title);
+  return (
+    <Screen
+      maxWidth={sizes.formColumn}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Button {...action} />
+          {secondaryAction && <Button variant="outlined" {...secondaryAction} />}
+        </>
+      }
+    >
+      <EmptyState color={color} {...content} />
+    </Screen>
+  );
+}
