@@ -27,7 +27,13 @@ interface DraftFormOptions<Values extends FieldValues, Output extends FieldValue
   saveValues: (recordId: string, values: Output, draftKey: string) => Promise<{ status: string }>;
   /** Returns the message for a validation issue, or undefined for the generic one. */
   describeIssue?: (issue: z.core.$ZodRawIssue) => string | undefined;
+  /** Leaving the form saves its changes instead of asking about them. */
+  savesOnClose?: boolean;
   onClose: () => void;
+}
+
+export function getDraftKey(formName: string, recordId: string | undefined): string {
+  return recordId ?? `new/${formName}`;
 }
 
 function describeGenericIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
@@ -48,7 +54,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   const isFinished = useRef(false);
 
   const [{ draftKey, recordId, defaultValues, initialJson }] = useState(() => {
-    const key = options.recordId ?? `new/${options.formName}`;
+    const key = getDraftKey(options.formName, options.recordId);
     const draft = drafts.getDraft<FormDraft<Values>>(key);
     return {
       draftKey: key,
@@ -95,10 +101,17 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     return isFinished.current;
   }
 
-  /** Asks what to do with unsaved changes. Resolves to true when the form may close. */
+  async function discardDraft(): Promise<void> {
+    isFinished.current = true;
+    // A draft that cannot be deleted is only offered again, so the form closes regardless.
+    await Promise.allSettled([drafts.deleteDraft(draftKey)]);
+  }
+
+  /** Settles any unsaved changes. Resolves to true when the form may close. */
   async function confirmClose(): Promise<boolean> {
     if (isFinished.current) return true;
     if (JSON.stringify(form.getValues()) !== initialJson) {
+      if (options.savesOnClose) return submitForm();
       const decision = await promptDecision({
         title: t('form.leaveTitle'),
         actions: [
@@ -109,9 +122,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
       });
       if (decision !== 'discard') return decision === 'save' && submitForm();
     }
-    isFinished.current = true;
-    // A draft that cannot be deleted is only offered again, so the form closes regardless.
-    await Promise.allSettled([drafts.deleteDraft(draftKey)]);
+    await discardDraft();
     return true;
   }
 
@@ -126,5 +137,15 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     options.onClose();
   }
 
-  return { form, recordId, draftKey, isSaving, saveForm, confirmClose, requestClose, closeForm };
+  return {
+    form,
+    recordId,
+    draftKey,
+    isSaving,
+    saveForm,
+    confirmClose,
+    requestClose,
+    closeForm,
+    discardDraft,
+  };
 }

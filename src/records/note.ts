@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { truncateText } from '../common/text';
+import { countWords, createExcerpt } from '../notes/noteText';
 import {
   baseRecordSchema,
   calendarDaySchema,
@@ -11,7 +11,6 @@ import {
 } from './baseRecord';
 
 export const MAX_BODY_LENGTH = 500_000;
-const EXCERPT_LENGTH = 140;
 
 export const MOODS = ['awful', 'low', 'okay', 'good', 'great'] as const;
 export type Mood = (typeof MOODS)[number];
@@ -34,7 +33,8 @@ export const noteSchema = baseRecordSchema.extend({
 
 export function summarizeNote(note: z.infer<typeof noteSchema>) {
   const { title, mood, folderId, tags, favourite, locked, capsuleOpenAt } = note;
-  const isBodyHidden = locked || capsuleOpenAt !== null;
+  // A stored summary cannot depend on today's date, so a capsule has no excerpt even once open.
+  const hasExcerpt = !locked && capsuleOpenAt === null;
   return {
     ...createBaseSummary(note, note.eventDate ?? note.createdDate),
     title,
@@ -44,7 +44,10 @@ export function summarizeNote(note: z.infer<typeof noteSchema>) {
     favourite,
     locked,
     capsuleOpenAt,
-    excerpt: isBodyHidden ? '' : truncateText(note.body, EXCERPT_LENGTH).replace(/\s+/g, ' '),
+    createdDate: note.createdDate,
+    createdTime: note.createdTime,
+    wordCount: countWords(note.body),
+    excerpt: hasExcerpt ? createExcerpt(note.body) : '',
   };
 }
 

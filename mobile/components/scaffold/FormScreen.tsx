@@ -24,7 +24,7 @@ export function FormScreen({ draftForm, actions, ...screenProps }: FormScreenPro
       actions={
         <>
           {actions}
-          <Button isCompact label={t('common.save')} onPress={draftForm.saveForm} />
+          <Button isCompact shortcut="save" label={t('common.save')} onPress={draftForm.saveForm} />
         </>
       }
     />

@@ -1,75 +1,25 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { lightFormat } from 'date-fns/lightFormat';
-import { useTranslation } from 'react-i18next';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { toCalendarDay } from '../../../src/common/calendarDay';
-import { BASE_RECORD_KEYS } from '../../../src/records/baseRecord';
-import { noteSchema } from '../../../src/records/note';
-import type { RecordContent, RecordOf } from '../../../src/records/record';
-import { FormTextField } from '../../components/form/FormTextField';
-import { RecordLoader } from '../../components/RecordLoader';
-import { FormScreen } from '../../components/scaffold/FormScreen';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { createEmptyNote, type NoteContent } from '../../../src/notes/noteContent';
 import { useAdapters, useSession } from '../../state/services';
+import { NoteEditor } from './editor/NoteEditor';
+import { getNoteDraft } from './editor/useNoteForm';
+import { NoteLockGate } from './NoteLockGate';
 
-const formSchema = noteSchema.omit(BASE_RECORD_KEYS);
+type NewNoteParams = Pick<NoteContent, 'eventDate' | 'folderId'>;
 
-function createEmptyNote(timeMs: number): RecordContent<'note'> {
-  return {
-    type: 'note',
-    title: '',
-    body: '',
-    mood: null,
-    folderId: null,
-    tags: [],
-    favourite: false,
-    locked: false,
-    createdDate: toCalendarDay(timeMs),
-    createdTime: lightFormat(timeMs, 'HH:mm'),
-    eventDate: null,
-    capsuleOpenAt: null,
-  };
-}
-
-function NoteEditor({ note }: { note?: RecordOf<'note'> }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+/** A new note. A restored draft that was locked asks for the password like a saved note. */
+export function NoteEditorScreen({ route }: StaticScreenProps<NewNoteParams | undefined>) {
   const { clock } = useAdapters();
-  const { records } = useSession();
-  const draftForm = useDraftForm({
-    formName: 'note',
-    recordId: note?.id,
-    initialValues: note ?? createEmptyNote(clock.getTimeMs()),
-    schema: formSchema,
-    saveValues: (recordId, content, draftKey) => records.saveRecord(recordId, content, draftKey),
-    onClose: navigation.goBack,
-  });
+  const { drafts } = useSession();
+  const [initialValues] = useState(() => ({
+    ...createEmptyNote(clock.getTimeMs()),
+    ...route.params,
+  }));
   return (
-    <FormScreen draftForm={draftForm}>
-      <FormTextField
-        form={draftForm.form}
-        name="title"
-        nextName="body"
-        label={t('common.title')}
-        variant="noteTitle"
-      />
-      <FormTextField
-        form={draftForm.form}
-        name="body"
-        label={t('notes.body')}
-        placeholder={t('notes.bodyPlaceholder')}
-        variant="noteBody"
-        multiline
-      />
-    </FormScreen>
-  );
-}
-
-export function NoteEditorScreen({ route }: StaticScreenProps<{ recordId: string } | undefined>) {
-  if (!route.params) return <NoteEditor />;
-  return (
-    <RecordLoader type="note" recordId={route.params.recordId}>
-      {(note) => <NoteEditor note={note} />}
-    </RecordLoader>
+    <NoteLockGate isLocked={getNoteDraft(drafts, undefined)?.locked === true}>
+      <NoteEditor initialValues={initialValues} />
+    </NoteLockGate>
   );
 }

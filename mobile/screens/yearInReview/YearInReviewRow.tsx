@@ -1,3 +1,28 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+
+import { getDefaultYear, sliceByYear } from '../../../src/notes/yearInReview';
+import { IconTile } from '../../components/IconTile';
+import { LinkRow } from '../../components/ListRow';
+import { useDetailNavigation } from '../../hooks/useDetailNavigation';
+import { useSummaries } from '../../hooks/useSummaries';
+import { useToday } from '../../hooks/useToday';
+
 export function YearInReviewRow() {
-  return null;
+  const { t } = useTranslation();
+  const { openDetail } = useDetailNavigation();
+  const notes = useSummaries('note');
+  const year = getDefaultYear(notes, useToday());
+  return (
+    <LinkRow
+      title={t('yearInReview.title')}
+      subtitle={
+        year
+          ? t('yearInReview.entriesInYear', { count: sliceByYear(notes, year).length, year })
+          : t('yearInReview.noEntries')
+      }
+      leading={<IconTile icon={Sparkles} color="purple" />}
+      onPress={() => openDetail('YearInReview')}
+    />
+  );
 }

@@ -1,1 +1,5 @@
-export type NotesAdapters = object;
+import type { TextModel } from '../../../src/ports/textModel';
+
+export interface NotesAdapters {
+  textModel?: TextModel;
+}

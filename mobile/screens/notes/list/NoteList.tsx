@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { getMonthOfDay } from '../../../../src/common/calendarDay';
+import type { DateStyle } from '../../../../src/common/dateFormat';
+import { isInMonth, type NoteSummary } from '../../../../src/notes/noteList';
+import { sliceByMonth } from '../../../../src/records/summaryList';
+import { LoadingState } from '../../../components/EmptyState';
+import { useTabContentPadding } from '../../../components/scaffold/TabScreen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useLoadStatus } from '../../../hooks/useSummaries';
+import { useToday } from '../../../hooks/useToday';
+import { spacing } from '../../../theme/tokens';
+import { NoteRow } from './NoteRow';
+
+const NO_TERMS: string[] = [];
+
+interface NoteListProps {
+  notes: readonly NoteSummary[];
+  highlightedTerms?: string[];
+  sectionDateStyle?: DateStyle;
+  header?: ReactElement;
+  footer?: ReactElement | null;
+  emptyState: ReactElement | null;
+}
+
+/** A row finds its month boundary from its neighbours, so grouping never walks the whole list. */
+export function NoteList({
+  notes,
+  highlightedTerms = NO_TERMS,
+  sectionDateStyle = 'monthYear',
+  header,
+  footer,
+  emptyState,
+}: NoteListProps) {
+  const { t } = useTranslation();
+  const formatDay = useDateFormatter();
+  const today = useToday();
+  const isLoading = useLoadStatus() === 'loading';
+  const contentPadding = useTabContentPadding();
+
+  function renderNote(note: NoteSummary, index: number) {
+    const month = getMonthOfDay(note.date);
+    const isFirst = !isInMonth(notes[index - 1], month);
+    return (
+      <>
+        {isFirst && (
+          <View style={[styles.sectionHeader, index > 0 && styles.laterSection]}>
+            <SectionHeader
+              title={formatDay(note.date, sectionDateStyle)}
+              detail={t('notes.count', { count: sliceByMonth(notes, month).length })}
+            />
+          </View>
+        )}
+        <NoteRow
+          note={note}
+          today={today}
+          terms={highlightedTerms}
+          isFirst={isFirst}
+          isLast={!isInMonth(notes[index + 1], month)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      data={notes}
+      keyExtractor={(note) => note.id}
+      renderItem={({ item, index }) => renderNote(item, index)}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentPadding}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState && (isLoading ? <LoadingState /> : emptyState)}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  laterSection: { paddingTop: spacing.lg },
+});
