@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
 import type { CalendarDay } from '../common/calendarDay';
+import { truncateText } from '../common/text';
 import {
   baseRecordSchema,
   calendarDaySchema,
   createBaseSummary,
   paragraphSchema,
 } from './baseRecord';
+
+const NOTE_EXCERPT_LENGTH = 80;
 
 /** Records store indexes into these two lists, so their order is part of the storage format. */
 export const FLOW_LEVELS = ['none', 'light', 'medium', 'heavy'] as const;
@@ -40,7 +43,9 @@ export const cycleDaySchema = baseRecordSchema.extend({
 });
 
 export function summarizeCycleDay(day: z.infer<typeof cycleDaySchema>) {
-  return { ...createBaseSummary(day, day.date), flow: day.flow, symptoms: day.symptoms };
+  const { date, flow, symptoms, note } = day;
+  const excerpt = truncateText(note.replace(/\s+/g, ' ').trim(), NOTE_EXCERPT_LENGTH);
+  return { ...createBaseSummary(day, date), flow, symptoms, excerpt };
 }
 
 /** Any flow makes a period day. Spotting is a symptom, and does not. */

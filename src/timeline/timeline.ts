@@ -1,4 +1,4 @@
-import type { SummaryOf } from '../records/record';
+import type { RecordType, SummaryOf } from '../records/record';
 import { compareSummaries } from '../records/summaryList';
 import type { SummaryLists } from '../storage/summaryIndex';
 
@@ -8,6 +8,10 @@ type TimelineType = (typeof TIMELINE_TYPES)[number];
 export type TimelineItem = SummaryOf<TimelineType>;
 
 export const TIMELINE_PAGE_SIZE = 100;
+
+export function isTimelineType(type: RecordType): boolean {
+  return TIMELINE_TYPES.some((timelineType) => timelineType === type);
+}
 
 /**
  * Returns the newest `maxCount` diary entries and log entries. Each list is sorted, so only its

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -8,9 +9,11 @@ import {
   addCalendarMonths,
   type CalendarDay,
   type CalendarMonth,
+  getMonthOfDay,
   listWeeksOfMonth,
 } from '../../../src/common/calendarDay';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useToday } from '../../hooks/useToday';
 import { useAdapters } from '../../state/services';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
@@ -36,6 +39,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({ month, onChangeMonth, getCell, onPressDay }: MonthCalendarProps) {
   const { t } = useTranslation();
   const formatDay = useDateFormatter();
+  const currentMonth = getMonthOfDay(useToday());
   const weeks = listWeeksOfMonth(month, useAdapters().deviceLocale.firstWeekday);
   const fullWeek = weeks[1]?.filter((day) => day !== null);
 
@@ -62,6 +66,14 @@ export function MonthCalendar({ month, onChangeMonth, getCell, onPressDay }: Mon
         <AppText role="heading" variant="title" style={layout.fill}>
           {formatDay(`${month}-01`, 'monthYear')}
         </AppText>
+        {month !== currentMonth && (
+          <IconButton
+            icon={CalendarCheck}
+            color="primary"
+            label={t('records.currentMonth')}
+            onPress={() => onChangeMonth(currentMonth)}
+          />
+        )}
         <IconButton
           icon={ChevronLeft}
           label={t('calendar.previousMonth')}
