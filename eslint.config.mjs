@@ -12,7 +12,15 @@ import { restrictedApis } from './scripts/eslint/restrictedApis.mjs';
 const TEST_FILES = ['test/**', '**/__tests__/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/public/workers',
+    '**/.expo',
+    'ios',
+    'android',
+    'coverage',
+    'test-results',
+  ]),
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
