@@ -1,49 +1,48 @@
 import type { RecordOf } from '../records/record';
-import type { Direction } from '../records/transaction';
+import { type Direction, labelSchema } from '../records/transaction';
 
-type Account = RecordOf<'account'>;
-type Category = RecordOf<'category'>;
+type Label = RecordOf<'category' | 'account'>;
+export type LabelNameKey = NonNullable<Label['nameKey']>;
 
-/** Stored transactions refer to the id made from `idNumber`, so a row must keep its number. */
-type DefaultRow = [
-  idNumber: number,
-  nameKey: Account['nameKey'],
-  icon: Account['icon'],
-  color: Account['color'],
-];
+interface DefaultLabel extends Pick<Label, 'icon' | 'color'> {
+  /** Stored transactions refer to the id made from this number, so it must never change. */
+  idNumber: number;
+  /** Absent for an account. */
+  direction?: Direction;
+}
 
 /** Older than any label that a user creates, so the defaults are listed first. */
 const DEFAULT_TIMESTAMP = '2000-01-01T00:00:00.000Z';
 
-const EXPENSE_ROWS: DefaultRow[] = [
-  [101, 'groceries', 'basket', 'success'],
-  [102, 'eatingOut', 'coffee', 'warning'],
-  [103, 'home', 'house', 'primary'],
-  [104, 'transport', 'bus', 'purple'],
-  [105, 'bills', 'receipt', 'warning'],
-  [106, 'shopping', 'bag', 'rose'],
-  [107, 'health', 'heart', 'rose'],
-  [108, 'leisure', 'ticket', 'purple'],
-  [109, 'travel', 'plane', 'success'],
-  [110, 'otherExpense', 'shapes', 'primary'],
-];
+const DEFAULTS: Record<LabelNameKey, DefaultLabel> = {
+  groceries: { idNumber: 101, direction: 'expense', icon: 'basket', color: 'success' },
+  eatingOut: { idNumber: 102, direction: 'expense', icon: 'coffee', color: 'warning' },
+  home: { idNumber: 103, direction: 'expense', icon: 'house', color: 'primary' },
+  transport: { idNumber: 104, direction: 'expense', icon: 'bus', color: 'purple' },
+  bills: { idNumber: 105, direction: 'expense', icon: 'receipt', color: 'warning' },
+  shopping: { idNumber: 106, direction: 'expense', icon: 'bag', color: 'rose' },
+  health: { idNumber: 107, direction: 'expense', icon: 'heart', color: 'rose' },
+  leisure: { idNumber: 108, direction: 'expense', icon: 'ticket', color: 'purple' },
+  travel: { idNumber: 109, direction: 'expense', icon: 'plane', color: 'success' },
+  otherExpense: { idNumber: 110, direction: 'expense', icon: 'shapes', color: 'primary' },
+  salary: { idNumber: 201, direction: 'income', icon: 'briefcase', color: 'success' },
+  gifts: { idNumber: 202, direction: 'income', icon: 'gift', color: 'rose' },
+  otherIncome: { idNumber: 203, direction: 'income', icon: 'coins', color: 'warning' },
+  cash: { idNumber: 301, icon: 'cash', color: 'success' },
+  debitCard: { idNumber: 302, icon: 'card', color: 'primary' },
+  creditCard: { idNumber: 303, icon: 'card', color: 'purple' },
+  bankAccount: { idNumber: 304, icon: 'bank', color: 'warning' },
+};
 
-const INCOME_ROWS: DefaultRow[] = [
-  [201, 'salary', 'briefcase', 'success'],
-  [202, 'gifts', 'gift', 'rose'],
-  [203, 'otherIncome', 'coins', 'warning'],
-];
+export function getDefaultLabelId(nameKey: LabelNameKey): string {
+  return String(DEFAULTS[nameKey].idNumber).padStart(32, '0');
+}
 
-const ACCOUNT_ROWS: DefaultRow[] = [
-  [301, 'cash', 'cash', 'success'],
-  [302, 'debitCard', 'card', 'primary'],
-  [303, 'creditCard', 'card', 'purple'],
-  [304, 'bankAccount', 'bank', 'warning'],
-];
-
-function createLabelFields([idNumber, nameKey, icon, color]: DefaultRow) {
+function createDefaultLabel(nameKey: LabelNameKey): Label {
+  const { direction, icon, color } = DEFAULTS[nameKey];
   return {
-    id: String(idNumber).padStart(32, '0'),
+    ...(direction ? { type: 'category', direction } : { type: 'account' }),
+    id: getDefaultLabelId(nameKey),
     createdAt: DEFAULT_TIMESTAMP,
     updatedAt: DEFAULT_TIMESTAMP,
     deletedAt: null,
@@ -55,13 +54,7 @@ function createLabelFields([idNumber, nameKey, icon, color]: DefaultRow) {
   };
 }
 
-function createCategories(direction: Direction, rows: DefaultRow[]): Category[] {
-  return rows.map((row) => ({ type: 'category', direction, ...createLabelFields(row) }));
-}
-
 /** The labels of a space that has stored none. The first change to a label stores all of them. */
-export const DEFAULT_LABELS: readonly (Category | Account)[] = [
-  ...createCategories('expense', EXPENSE_ROWS),
-  ...createCategories('income', INCOME_ROWS),
-  ...ACCOUNT_ROWS.map((row): Account => ({ type: 'account', ...createLabelFields(row) })),
-];
+export const DEFAULT_LABELS: readonly Label[] = labelSchema.shape.nameKey
+  .unwrap()
+  .options.map(createDefaultLabel);

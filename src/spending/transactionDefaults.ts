@@ -1,6 +1,6 @@
 import type { SummaryOf } from '../records/record';
 import type { SummaryLists } from '../storage/summaryIndex';
-import { DEFAULT_LABELS } from './defaultLabels';
+import { DEFAULT_LABELS, getDefaultLabelId } from './defaultLabels';
 import { type Label, type LabelGroup, listLabels, listSelectableLabels } from './labels';
 
 /** A group is empty only if its records are damaged. A default id then keeps saving possible. */
@@ -30,7 +30,11 @@ export function getDefaultAccountId(
 export function getExpenseDefaults(lists: SummaryLists): { categoryId: string; accountId: string } {
   const labels = listLabels(lists);
   return {
-    categoryId: selectLabelId(labels, 'expense', ({ nameKey }) => nameKey === 'otherExpense'),
+    categoryId: selectLabelId(
+      labels,
+      'expense',
+      ({ id }) => id === getDefaultLabelId('otherExpense'),
+    ),
     accountId: getDefaultAccountId(labels, lists.transaction),
   };
 }
