@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinPhrases } from '../../../src/common/phrases';
 import {
   formatAmount,
   formatCompactAmount,
@@ -32,7 +33,7 @@ export function useAmountFormatter() {
           formatCompactAmount(value, currency, locale, { suffixes }),
         ),
       formatNetTotals: (totals: CurrencyTotal[]) =>
-        totals.map(({ netMinor, currency }) => formatSigned(netMinor, currency)).join(' · '),
+        joinPhrases(totals.map(({ netMinor, currency }) => formatSigned(netMinor, currency))),
     };
   }, [locale, t]);
 }

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { joinPhrases } from '../../../src/common/phrases';
 import { getSignedAmount, type TransactionSummary } from '../../../src/spending/totals';
 import { useAmountFormatter } from './useAmountFormatter';
 import { useLabels } from './useLabels';
@@ -15,7 +16,7 @@ export function useTransactionDescriber() {
       const accountName = describeLabel(transaction.accountId).name;
       return {
         title: name,
-        subtitle: [accountName, transaction.excerpt].filter(Boolean).join(' · '),
+        subtitle: joinPhrases([accountName, transaction.excerpt]),
         amountText: formatSigned(getSignedAmount(transaction), transaction.currency),
         amountColor: transaction.direction === 'income' ? 'success' : 'text',
         icon,
