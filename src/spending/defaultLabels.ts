@@ -1,7 +1,6 @@
-import type { RecordOf } from '../records/record';
 import { type Direction, labelSchema } from '../records/transaction';
+import type { Label } from './labels';
 
-type Label = RecordOf<'category' | 'account'>;
 export type LabelNameKey = NonNullable<Label['nameKey']>;
 
 interface DefaultLabel extends Pick<Label, 'icon' | 'color'> {

@@ -1,19 +1,6 @@
+import { formatNumber } from '../common/numberFormat';
 import { normalizeDigits } from '../common/text';
 import { getCurrencyExponent } from './currency';
-
-/** Constructing a formatter costs far more than using one. */
-const formatters = new Map<string, Intl.NumberFormat>();
-
-export function formatNumber(
-  value: number,
-  locale: string,
-  options: Intl.NumberFormatOptions = {},
-): string {
-  const cacheKey = locale + JSON.stringify(options);
-  const formatter = formatters.get(cacheKey) ?? new Intl.NumberFormat(locale, options);
-  formatters.set(cacheKey, formatter);
-  return formatter.format(value);
-}
 
 /** For display only. A double prints every decimal of up to 15 digits exactly. */
 function toMajorUnits(amountMinor: number, currency: string): number {

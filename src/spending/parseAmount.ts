@@ -1,7 +1,8 @@
+import { formatNumber } from '../common/numberFormat';
 import { normalizeDigits } from '../common/text';
 import { MAX_AMOUNT_MINOR } from '../records/transaction';
 import { getCurrencyExponent } from './currency';
-import { formatNumber, getCurrencyText } from './formatAmount';
+import { getCurrencyText } from './formatAmount';
 
 const MAX_TEXT_LENGTH = 100;
 
@@ -9,7 +10,6 @@ const BIDI_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NEGATIVE_NUMBER = /^[-−–—]|[-−–—]$|^\(.*\)$/;
 /** A point or comma that could be either a decimal or a group separator, as in "1,234". */
 const AMBIGUOUS_SEPARATOR = /^[1-9]\d{0,2}([.,])\d{3}$/;
-/** The last separator is the decimal one, unless the same character also occurs before it. */
 const DECIMAL_NUMBER = /^(.*)([.,٫])(\d*)$/;
 /** Ungrouped, in groups of three, or in the Indian groups of two and three. */
 const INTEGER = /^\d*$|^[1-9]\d{0,2}([.,٬' ])\d{3}(\1\d{3})*$|^[1-9]\d?(,\d\d)+,\d{3}$/;
@@ -44,9 +44,8 @@ function removeCurrencyAffix(text: string, currencyCode: string, locale: string)
 
 /** The Arabic separators are reported as the point and comma that a Latin keypad has for them. */
 function getLocaleSeparators(locale: string) {
-  const sample = normalizeText(formatNumber(11111.1, locale)).replace('٬', ',').replace('٫', '.');
-  const [groupSeparator, decimalSeparator] = sample.replace(/1/g, '');
-  return { groupSeparator, decimalSeparator };
+  const sample = normalizeText(formatNumber(12_345.6, locale)).replace('٬', ',').replace('٫', '.');
+  return { groupSeparator: sample.at(-6), decimalSeparator: sample.at(-2) };
 }
 
 /** Splits at the decimal separator. Returns null when `locale` does not settle which one that is. */
@@ -55,9 +54,11 @@ function splitNumber(text: string, exponent: number, locale: string) {
   const { groupSeparator, decimalSeparator } = getLocaleSeparators(locale);
   const ambiguousSeparator = AMBIGUOUS_SEPARATOR.exec(text)?.[1];
   if (ambiguousSeparator && ambiguousSeparator !== decimalSeparator) {
+    // In a currency with three decimals, both readings are valid amounts.
     return ambiguousSeparator === groupSeparator && exponent < 3 ? wholeNumber : null;
   }
   const [, integerText = '', separator, fractionDigits = ''] = DECIMAL_NUMBER.exec(text) ?? [];
+  // A separator that occurs twice can only be a group separator.
   return separator && !integerText.includes(separator)
     ? { integerText, fractionDigits }
     : wholeNumber;

@@ -27,7 +27,7 @@ export function toTransactionFormValues(
   return { direction, amountText, currency, categoryId, accountId, date, note };
 }
 
-/** Label ids are checked against `labels`, because a draft can outlive the label that it names. */
+/** A selected label may since have been deleted, or belong to the other direction. */
 export function createTransactionFormSchema(
   labels: readonly Label[],
   locale: string,

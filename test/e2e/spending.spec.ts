@@ -70,7 +70,7 @@ test('walks through six months of spending', async ({ app }) => {
   await expect(app.getText('£178.50')).toBeVisible();
   await app.captureScreen('spending-two-currencies');
 
-  await app.getText('Usual currency').scrollIntoViewIfNeeded();
+  await app.getText('Usual currency').hover();
   await app.captureScreen('spending-empty-day');
   await app.pressButton('Categories and accounts');
   await app.pressButton('Travel');

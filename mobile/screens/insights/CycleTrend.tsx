@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDay, CalendarMonth } from '../../../src/common/calendarDay';
+import { formatNumber } from '../../../src/common/numberFormat';
 import {
   estimateCycle,
   MAX_CYCLE_LENGTH_DAYS,
   MIN_CYCLE_LENGTH_DAYS,
 } from '../../../src/cycle/cycleEstimate';
 import { getCycleTrend } from '../../../src/insights/insights';
-import { formatNumber } from '../../../src/spending/formatAmount';
 import { AppText } from '../../components/AppText';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLocale } from '../../hooks/useLocale';

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,13 +30,14 @@ export function AmountField({ form, autoFocus }: AmountFieldProps) {
     control: form.control,
     name: ['amountText', 'currency', 'direction'],
   });
+  const { isSubmitted, errors } = useFormState({ control: form.control });
   const amount = parseAmount(amountText, currency, locale);
 
   const [changeCurrency] = useSessionAction(async () => {
     const selectedCode = await promptCurrency(currency);
     if (!selectedCode) return;
     form.setValue('currency', selectedCode);
-    if (amountText) await form.trigger('amountText');
+    if (isSubmitted) await form.trigger('amountText');
   });
 
   return (
@@ -63,11 +64,12 @@ export function AmountField({ form, autoFocus }: AmountFieldProps) {
         </View>
       }
       footer={
-        amount.status === 'valid' && (
+        !errors.amountText && (
           <AppText variant="detail" color="textSecondary" style={styles.preview}>
-            {t(`amount.preview.${direction}`, {
-              amount: formatUnsigned(amount.amountMinor, currency),
-            })}
+            {amount.status === 'valid' &&
+              t(`amount.preview.${direction}`, {
+                amount: formatUnsigned(amount.amountMinor, currency),
+              })}
           </AppText>
         )
       }
@@ -78,5 +80,6 @@ export function AmountField({ form, autoFocus }: AmountFieldProps) {
 const styles = StyleSheet.create({
   input: { minHeight: 68, fontSize: typography.heading.fontSize },
   currency: { paddingEnd: spacing.sm },
-  preview: { paddingHorizontal: spacing.xs },
+  // The line keeps its height while empty, so that typing does not move the categories.
+  preview: { minHeight: typography.detail.lineHeight, paddingHorizontal: spacing.xs },
 });

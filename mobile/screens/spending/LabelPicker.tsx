@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getLabelType, type LabelGroup, listSelectableLabels } from '../../../src/spending/labels';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { LabelledField } from '../../components/form/FieldFrame';
 import { layout } from '../../theme/layout';
@@ -37,10 +37,9 @@ export function LabelPicker({ group, selectedId, errorMessage, onSelect }: Label
             onPress={() => onSelect(label.id)}
           />
         ))}
-        <Chip
-          label={t('common.edit')}
-          accessibilityLabel={t(`spendingLabel.${labelType}.manage`)}
-          icon={Pencil}
+        <Button
+          variant="text"
+          label={t(`spendingLabel.${labelType}.manage`)}
           onPress={() => navigation.navigate('LabelList', { group })}
         />
       </View>

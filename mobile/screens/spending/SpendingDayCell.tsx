@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDay } from '../../../src/common/calendarDay';
-import { formatNumber } from '../../../src/spending/formatAmount';
+import { formatNumber } from '../../../src/common/numberFormat';
 import type { CurrencyTotal } from '../../../src/spending/totals';
 import { AppText } from '../../components/AppText';
 import { useLocale } from '../../hooks/useLocale';

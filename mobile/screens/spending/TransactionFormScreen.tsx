@@ -27,12 +27,6 @@ function TransactionForm({ transaction, date }: TransactionFormOptions) {
   const { form } = draftForm;
   const direction = useWatch({ control: form.control, name: 'direction' });
 
-  function changeDirection(nextDirection: Direction) {
-    if (nextDirection === direction) return;
-    form.setValue('direction', nextDirection);
-    form.setValue('categoryId', '');
-  }
-
   function renderLabelPicker(name: 'categoryId' | 'accountId', group: LabelGroup) {
     return (
       <Controller
@@ -71,7 +65,7 @@ function TransactionForm({ transaction, date }: TransactionFormOptions) {
         }))}
         selectedValue={direction}
         color={direction === 'income' ? 'success' : 'primary'}
-        onChange={changeDirection}
+        onChange={(value) => form.setValue('direction', value)}
       />
       <AmountField form={form} autoFocus={!transaction} />
       {renderLabelPicker('categoryId', direction)}

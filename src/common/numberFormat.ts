@@ -1,0 +1,13 @@
+/** Constructing a formatter costs far more than using one. */
+const formatters = new Map<string, Intl.NumberFormat>();
+
+export function formatNumber(
+  value: number,
+  locale: string,
+  options: Intl.NumberFormatOptions = {},
+): string {
+  const cacheKey = locale + JSON.stringify(options);
+  const formatter = formatters.get(cacheKey) ?? new Intl.NumberFormat(locale, options);
+  formatters.set(cacheKey, formatter);
+  return formatter.format(value);
+}
