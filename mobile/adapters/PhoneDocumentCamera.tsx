@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef } from 'react';
 
-import { getCenterCrop } from '../../src/vault/photoFormat';
+import { getCenteredRectangle } from '../../src/vault/photoFormat';
 import type { DocumentCameraProps } from '../state/documentCamera';
 import { importPhoto } from './photos';
 
@@ -14,7 +14,11 @@ export function PhoneDocumentCamera({ ref, aspectRatio, onReady, onError }: Docu
     const picture = await cameraView.current?.takePictureAsync({ pictureRef: true });
     if (!picture) return null;
     // The view shows the centre of the sensor, and Android captures all of it.
-    return ImageManipulator.manipulate(picture).crop(getCenterCrop(picture, aspectRatio));
+    const context = ImageManipulator.manipulate(picture).crop(
+      getCenteredRectangle(picture, aspectRatio),
+    );
+    picture.release();
+    return context;
   }
 
   useImperativeHandle(ref, () => ({ capturePhoto: () => importPhoto(openCapturedImage) }));

@@ -8,13 +8,16 @@ import {
   requiredLineSchema,
 } from './baseRecord';
 
+export const otherFieldSchema = z.object({ name: lineSchema.trim(), value: paragraphSchema });
+
 export const otherItemSchema = baseRecordSchema.extend({
   type: z.literal('other'),
   title: requiredLineSchema,
-  fields: z.array(z.object({ name: lineSchema, value: paragraphSchema })),
+  fields: z.array(otherFieldSchema),
   note: paragraphSchema,
 });
 
 export function summarizeOtherItem(item: z.infer<typeof otherItemSchema>) {
-  return { ...createBaseSummary(item), title: item.title, fieldCount: item.fields.length };
+  const fieldNames = item.fields.map(({ name }) => name);
+  return { ...createBaseSummary(item), title: item.title, fieldNames };
 }

@@ -17,13 +17,13 @@ export function getStoredPhotoSize({ width, height }: Size): Size {
   };
 }
 
-/** Returns the largest centred rectangle of `aspectRatio` (width / height) inside an image. */
-export function getCenterCrop(imageSize: Size, aspectRatio: number) {
-  const width = Math.min(imageSize.width, Math.round(imageSize.height * aspectRatio));
-  const height = Math.min(imageSize.height, Math.round(imageSize.width / aspectRatio));
+/** Returns the largest centred rectangle of `aspectRatio` (width / height) inside `bounds`. */
+export function getCenteredRectangle(bounds: Size, aspectRatio: number) {
+  const width = Math.min(bounds.width, Math.round(bounds.height * aspectRatio));
+  const height = Math.min(bounds.height, Math.round(bounds.width / aspectRatio));
   return {
-    originX: Math.floor((imageSize.width - width) / 2),
-    originY: Math.floor((imageSize.height - height) / 2),
+    originX: Math.floor((bounds.width - width) / 2),
+    originY: Math.floor((bounds.height - height) / 2),
     width,
     height,
   };

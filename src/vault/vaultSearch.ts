@@ -1,5 +1,6 @@
 import { foldText } from '../common/text';
-import type { SummaryOf } from '../records/record';
+import type { DocumentType } from '../records/document';
+import type { VaultSummary } from './vaultSections';
 
 export function sortByTitle<Item extends { title: string }>(
   items: readonly Item[],
@@ -9,15 +10,31 @@ export function sortByTitle<Item extends { title: string }>(
   return [...items].sort((left, right) => collator.compare(left.title, right.title));
 }
 
-/** Keeps the items whose title, username or URL contain every word of `query`. */
-export function filterPasswordItems(
-  items: SummaryOf<'password'>[],
+type GetTypeLabel = (documentType: DocumentType) => string;
+
+function listSearchFields(item: VaultSummary, getTypeLabel: GetTypeLabel): string[] {
+  switch (item.type) {
+    case 'password':
+      return [item.title, item.username, item.url];
+    case 'card':
+      return [item.title, item.holder, item.lastDigits];
+    case 'document':
+      return [item.title, getTypeLabel(item.documentType)];
+    case 'other':
+      return [item.title, ...item.fieldNames];
+  }
+}
+
+/** Keeps the items whose unmasked fields contain every word of `query`. No secret is searched. */
+export function filterVaultItems(
+  items: VaultSummary[],
   query: string,
-): SummaryOf<'password'>[] {
+  getTypeLabel: GetTypeLabel,
+): VaultSummary[] {
   const terms = foldText(query).split(/\s+/).filter(Boolean);
   if (terms.length === 0) return items;
-  return items.filter(({ title, username, url }) => {
-    const searchText = foldText(`${title} ${username} ${url}`);
+  return items.filter((item) => {
+    const searchText = foldText(listSearchFields(item, getTypeLabel).join(' '));
     return terms.every((term) => searchText.includes(term));
   });
 }

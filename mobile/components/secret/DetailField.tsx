@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { CopyButton } from './CopyButton';
@@ -39,15 +40,19 @@ interface DetailFieldProps {
   label: string;
   value: string;
   isCopyable?: boolean;
+  badge?: ReactNode;
 }
 
 /** A visible value on a detail screen. An empty value renders nothing. */
-export function DetailField({ label, value, isCopyable = true }: DetailFieldProps) {
+export function DetailField({ label, value, isCopyable = true, badge }: DetailFieldProps) {
   if (value === '') return null;
   return (
     <DetailRow label={label} textToCopy={isCopyable ? value : undefined}>
       <LabelledValue label={label}>
-        <AppText>{value}</AppText>
+        <View style={layout.wrap}>
+          <AppText style={layout.shrink}>{value}</AppText>
+          {badge}
+        </View>
       </LabelledValue>
     </DetailRow>
   );

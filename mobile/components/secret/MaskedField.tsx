@@ -12,6 +12,7 @@ import { Icon } from '../Icon';
 import { ProgressRing } from '../ProgressRing';
 import { Touchable } from '../Touchable';
 import { DetailRow, LabelledValue } from './DetailField';
+import { MonospaceText } from './MonospaceText';
 import { SecretText } from './SecretText';
 
 /** A fixed length, so that the mask does not reveal the length of the value. */
@@ -59,7 +60,7 @@ export function MaskedField({
       >
         <LabelledValue label={label}>
           {isMasked ? (
-            <AppText variant="secret">{maskedText}</AppText>
+            <MonospaceText>{maskedText}</MonospaceText>
           ) : (
             (revealedContent ?? <SecretText text={value} />)
           )}

@@ -1,7 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import type { ColorName } from '../../theme/tokens';
-import { AppText } from '../AppText';
+import { MonospaceText } from './MonospaceText';
 
 const DIGIT_OR_SYMBOL_RUN = /(\d+|[!-/:-@[-`{-~]+)/;
 
@@ -14,14 +12,12 @@ function getRunColor(run: string, index: number): ColorName {
 /** A password in monospace, with digits and symbols coloured so that none is mistaken for a letter. */
 export function SecretText({ text }: { text: string }) {
   return (
-    <AppText variant="secret" style={styles.secret}>
+    <MonospaceText>
       {text.split(DIGIT_OR_SYMBOL_RUN).map((run, index) => (
-        <AppText key={index} variant="secret" color={getRunColor(run, index)} style={styles.secret}>
+        <MonospaceText key={index} color={getRunColor(run, index)}>
           {run}
-        </AppText>
+        </MonospaceText>
       ))}
-    </AppText>
+    </MonospaceText>
   );
 }
-
-const styles = StyleSheet.create({ secret: { writingDirection: 'ltr' } });

@@ -9,20 +9,22 @@ import type { BaseRecord } from '../../../src/records/baseRecord';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { RowPanel } from '../../components/Panel';
 import { Screen } from '../../components/scaffold/Screen';
+import { MaskedField } from '../../components/secret/MaskedField';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useRecycleBinActions } from '../../hooks/useRecycleBinActions';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 
 interface VaultDetailScreenProps extends PropsWithChildren {
-  item: BaseRecord;
+  item: BaseRecord & { note?: string };
   title: string;
-  tile: ReactNode;
+  tile?: ReactNode;
   onEdit: () => void;
 }
 
-/** The frame of a vault item's detail: its title, when it changed, Delete and Edit. */
+/** The frame of a vault item's detail: its title, when it changed, its note, Delete and Edit. */
 export function VaultDetailScreen({ item, title, tile, onEdit, children }: VaultDetailScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -55,6 +57,15 @@ export function VaultDetailScreen({ item, title, tile, onEdit, children }: Vault
         </View>
       </View>
       {children}
+      {item.note ? (
+        <RowPanel>
+          <MaskedField
+            label={t('common.note')}
+            value={item.note}
+            revealedContent={<AppText>{item.note}</AppText>}
+          />
+        </RowPanel>
+      ) : null}
       <View style={styles.toastClearance} />
     </Screen>
   );

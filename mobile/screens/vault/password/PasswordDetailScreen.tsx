@@ -1,7 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { InitialTile } from '../../../components/IconTile';
 import { RowPanel } from '../../../components/Panel';
 import { RecordLoader } from '../../../components/RecordLoader';
@@ -32,15 +31,6 @@ export function PasswordDetailScreen({ route }: StaticScreenProps<{ recordId: st
                 footer={<StrengthMeter password={item.password} />}
               />
               <DetailField label={t('passwordItem.url')} value={item.url} />
-            </RowPanel>
-          )}
-          {item.note !== '' && (
-            <RowPanel>
-              <MaskedField
-                label={t('common.note')}
-                value={item.note}
-                revealedContent={<AppText>{item.note}</AppText>}
-              />
             </RowPanel>
           )}
         </VaultDetailScreen>

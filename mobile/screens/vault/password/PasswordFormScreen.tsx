@@ -1,22 +1,19 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BASE_RECORD_KEYS } from '../../../../src/records/baseRecord';
-import { passwordItemSchema } from '../../../../src/records/passwordItem';
 import type { RecordContent, RecordOf } from '../../../../src/records/record';
+import { passwordFormSchema } from '../../../../src/vault/formSchemas';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { FormScreen } from '../../../components/scaffold/FormScreen';
 import { StrengthMeter } from '../../../components/secret/StrengthMeter';
-import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useSession } from '../../../state/services';
+import { useVaultForm } from '../useVaultForm';
 import { GeneratorSheet } from './GeneratorSheet';
 
-const formSchema = passwordItemSchema.omit(BASE_RECORD_KEYS);
 const EMPTY_ITEM: RecordContent<'password'> = {
   type: 'password',
   title: '',
@@ -28,22 +25,17 @@ const EMPTY_ITEM: RecordContent<'password'> = {
 
 function PasswordForm({ item }: { item?: RecordOf<'password'> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { records } = useSession();
   const [isGeneratorOpen, setIsGeneratorOpen] = useState(false);
-  const draftForm = useDraftForm({
-    formName: 'password',
+  const { draftForm, title } = useVaultForm({
     recordId: item?.id,
     initialValues: item ?? EMPTY_ITEM,
-    schema: formSchema,
-    saveValues: (recordId, content, draftKey) => records.saveRecord(recordId, content, draftKey),
-    onClose: navigation.goBack,
+    schema: passwordFormSchema,
   });
   const { form } = draftForm;
   const password = useWatch({ control: form.control, name: 'password' });
 
   return (
-    <FormScreen title={t(item ? 'passwordItem.edit' : 'passwordItem.new')} draftForm={draftForm}>
+    <FormScreen title={title} draftForm={draftForm}>
       <FormTextField
         form={form}
         name="title"

@@ -3,18 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { SummaryOf } from '../../../../src/records/record';
 import { InitialTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { PanelSegment } from '../../../components/Panel';
 import { CopyButton } from '../../../components/secret/CopyButton';
-import { useDetailNavigation, useIsRecordOpen } from '../../../hooks/useDetailNavigation';
+import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useSession } from '../../../state/services';
 
-interface PasswordRowProps {
-  item: SummaryOf<'password'>;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-export function PasswordRow({ item, isFirst, isLast }: PasswordRowProps) {
+export function PasswordRow({ item }: { item: SummaryOf<'password'> }) {
   const { t } = useTranslation();
   const { records } = useSession();
   const { openDetail } = useDetailNavigation();
@@ -27,24 +20,22 @@ export function PasswordRow({ item, isFirst, isLast }: PasswordRowProps) {
   }
 
   return (
-    <PanelSegment isFirst={isFirst} isLast={isLast} isSelected={useIsRecordOpen(item.id)}>
-      <ListRow
-        title={item.title}
-        subtitle={item.username || item.url}
-        maxLineCount={1}
-        leading={<InitialTile title={item.title} />}
-        action={
-          item.hasPassword && (
-            <CopyButton
-              key={item.id}
-              fieldLabel={t('password.label')}
-              accessibilityLabel={t('passwordItem.copyPassword', { title: item.title })}
-              getText={readPassword}
-            />
-          )
-        }
-        onPress={() => openDetail('PasswordDetail', { recordId: item.id })}
-      />
-    </PanelSegment>
+    <ListRow
+      title={item.title}
+      subtitle={item.username || item.url}
+      maxLineCount={1}
+      leading={<InitialTile title={item.title} />}
+      action={
+        item.hasPassword && (
+          <CopyButton
+            key={item.id}
+            fieldLabel={t('password.label')}
+            accessibilityLabel={t('passwordItem.copyPassword', { title: item.title })}
+            getText={readPassword}
+          />
+        )
+      }
+      onPress={() => openDetail('PasswordDetail', { recordId: item.id })}
+    />
   );
 }

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarMonth } from '../../../../src/common/calendarDay';
+import { getCardExpiryStatus } from '../../../../src/vault/expiry';
+import { formatExpiryMonth } from '../../../../src/vault/expiryText';
+import { maskCardNumber } from '../../../../src/vault/masking';
+import { AppText } from '../../../components/AppText';
+import { MonospaceText } from '../../../components/secret/MonospaceText';
+import { useToday } from '../../../hooks/useToday';
+import { layout } from '../../../theme/layout';
+import { usePalette } from '../../../theme/theme';
+import { applyOpacity, cardColors, radii, spacing } from '../../../theme/tokens';
+import { ExpiryBadge } from '../ExpiryBadge';
+import { CardBackground, CardChip } from './CardArtwork';
+
+interface BankCardProps {
+  bankName: string;
+  holder: string;
+  lastDigits: string;
+  /** Null while a form has no valid expiry. */
+  expiryMonth: CalendarMonth | null;
+  colorIndex: number;
+  isSelected?: boolean;
+}
+
+export function BankCard({
+  bankName,
+  holder,
+  lastDigits,
+  expiryMonth,
+  colorIndex,
+  isSelected,
+}: BankCardProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const today = useToday();
+  return (
+    <View style={styles.card}>
+      <CardBackground colorIndex={colorIndex} />
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.edge,
+          isSelected && { borderWidth: 3, borderColor: palette.text },
+        ]}
+      />
+      <View style={[layout.row, styles.header]}>
+        <AppText variant="title" numberOfLines={2} style={[styles.text, layout.fill]}>
+          {bankName}
+        </AppText>
+        {expiryMonth && <ExpiryBadge isOnCard status={getCardExpiryStatus(expiryMonth, today)} />}
+      </View>
+      <CardChip />
+      <MonospaceText style={[styles.text, styles.number]}>
+        {maskCardNumber(lastDigits)}
+      </MonospaceText>
+      <View style={layout.row}>
+        <AppText variant="label" numberOfLines={1} style={[styles.text, styles.holder]}>
+          {holder}
+        </AppText>
+        <MonospaceText style={[styles.text, styles.expiry]}>
+          {expiryMonth ? formatExpiryMonth(expiryMonth) : t('card.expiryPlaceholder')}
+        </MonospaceText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: 400,
+    minHeight: 216,
+    padding: 22,
+    borderRadius: radii.panel,
+    overflow: 'hidden',
+  },
+  edge: { borderWidth: 1, borderRadius: radii.panel, borderColor: applyOpacity(cardColors.text) },
+  header: { minHeight: 24 },
+  text: { color: cardColors.text },
+  number: { fontSize: 21, lineHeight: 28 },
+  holder: { flex: 1, letterSpacing: 0.8, textTransform: 'uppercase' },
+  expiry: { fontSize: 15, lineHeight: 20 },
+});
