@@ -48,6 +48,7 @@ export function VaultTab() {
         query === null && (
           <IconButton
             icon={Search}
+            shortcut="search"
             variant="outlined"
             label={t('common.search')}
             onPress={() => setQuery('')}
