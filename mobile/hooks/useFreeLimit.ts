@@ -1,4 +1,4 @@
-import { countLimitedItems, FREE_ITEM_LIMIT } from '../../src/billing/freeLimit';
+import { countRemainingFreeItems } from '../../src/billing/freeLimit';
 import { usePrompts } from '../state/prompts';
 import { useSession } from '../state/services';
 import { useDeviceSettings } from './useDeviceSettings';
@@ -11,7 +11,7 @@ export function useFreeLimit() {
   /** Await it before opening the form of a new vault item or log entry. It may show the paywall. */
   async function ensureItemAllowed(): Promise<boolean> {
     if (purchased) return true;
-    return countLimitedItems(await records.waitUntilLoaded()) < FREE_ITEM_LIMIT || promptPurchase();
+    return countRemainingFreeItems(await records.waitUntilLoaded()) > 0 || promptPurchase();
   }
 
   /** Runs `write`, and once more if it reached the free limit and the user then purchased. */

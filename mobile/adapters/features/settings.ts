@@ -1,5 +1,6 @@
 import type { SettingsAdapters } from '../../state/features/settings';
+import { phoneBilling } from '../billing';
 
 export function createPhoneSettingsAdapters(): SettingsAdapters {
-  return {};
+  return { billing: phoneBilling };
 }

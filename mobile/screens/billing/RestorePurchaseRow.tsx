@@ -1,3 +1,42 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { restorePurchase } from '../../../src/billing/purchase';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { useDeviceSettings } from '../../hooks/useDeviceSettings';
+import { useSessionAction } from '../../hooks/useSessionAction';
+import { useAdapters, useSession } from '../../state/services';
+import { useToasts } from '../../state/toasts';
+import { usePalette } from '../../theme/theme';
+
 export function RestorePurchaseRow() {
-  return null;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { billing } = useAdapters();
+  const { device } = useSession();
+  const { purchased } = useDeviceSettings();
+  const { showToast } = useToasts();
+
+  const [requestRestore, isRestoring] = useSessionAction(async () => {
+    if (!billing) return;
+    const result = await restorePurchase(device, billing);
+    if (result !== 'purchased' && result !== 'cancelled')
+      showToast({ message: t(`purchase.results.${result}`), tone: 'error' });
+  });
+
+  if (!billing || purchased) return null;
+  return (
+    <ListRow
+      title={t('purchase.restore')}
+      leading={<IconTile icon={RotateCcw} />}
+      trailing={
+        isRestoring && (
+          <ActivityIndicator aria-label={t('common.loading')} color={palette.primary} />
+        )
+      }
+      onPress={requestRestore}
+    />
+  );
 }
