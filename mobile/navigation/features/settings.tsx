@@ -1,3 +1,16 @@
-export const settingsRoutes = {};
+import { AboutScreen } from '../../screens/about/AboutScreen';
+import { LicensesScreen } from '../../screens/about/LicensesScreen';
+import { usePurchaseUpdates } from '../../screens/billing/usePurchaseUpdates';
+import { DecoyPasswordScreen } from '../../screens/decoy/DecoyPasswordScreen';
+import { DecoyScreen } from '../../screens/decoy/DecoyScreen';
 
-export function useSettingsEffects(): void {}
+export const settingsRoutes = {
+  Decoy: DecoyScreen,
+  DecoyPassword: DecoyPasswordScreen,
+  About: AboutScreen,
+  Licenses: LicensesScreen,
+};
+
+export function useSettingsEffects(): void {
+  usePurchaseUpdates();
+}

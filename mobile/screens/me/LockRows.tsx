@@ -11,6 +11,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useBiometricStatus } from '../../hooks/useBiometricStatus';
 import { useDetailNavigation } from '../../hooks/useDetailNavigation';
 import { useSessionAction } from '../../hooks/useSessionAction';
+import { useSpaceMetadata } from '../../hooks/useSpaceMetadata';
 import { usePrompts } from '../../state/prompts';
 import { useSession } from '../../state/services';
 import { useSessionSelector } from '../../state/sessionStore';
@@ -31,12 +32,21 @@ export function ChangePasswordRow() {
 export function BiometricsRow() {
   const { t } = useTranslation();
   const { device, cipher } = useSession();
-  const { promptPassword } = usePrompts();
+  const { promptConfirmation, promptPassword } = usePrompts();
   const { showToast } = useToasts();
   const { isAvailable, isEnabled } = useBiometricStatus();
+  const hasDecoy = useSpaceMetadata().decoy !== null;
+
+  const confirmDecoyBypass = () =>
+    promptConfirmation({
+      title: t('decoy.biometricsTitle'),
+      message: t('decoy.biometricsMessage'),
+      confirmLabel: t('decoy.biometricsConfirm'),
+    });
 
   const [setEnabled] = useSessionAction(async (shouldEnable: boolean) => {
     if (!shouldEnable) return disableBiometrics(device);
+    if (hasDecoy && !(await confirmDecoyBypass())) return;
     if (!(await promptPassword({ title: t('biometrics.enablePrompt') }))) return;
     const { status } = await enableBiometrics(device, cipher, t('biometrics.enablePrompt'));
     if (status === 'cancelled') showToast({ message: t('biometrics.notEnabled'), tone: 'error' });
