@@ -1,3 +1,9 @@
-export const recordsRoutes = {};
+import { IntimacyFormScreen } from '../../screens/intimacy/IntimacyFormScreen';
+import { RecycleBinScreen } from '../../screens/recycleBin/RecycleBinScreen';
+import { useRecycleBinPurge } from '../../screens/recycleBin/useRecycleBinPurge';
 
-export function useRecordsEffects(): void {}
+export const recordsRoutes = { IntimacyForm: IntimacyFormScreen, RecycleBin: RecycleBinScreen };
+
+export function useRecordsEffects(): void {
+  useRecycleBinPurge();
+}

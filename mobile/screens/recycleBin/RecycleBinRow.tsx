@@ -1,3 +1,24 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../components/IconTile';
+import { LinkRow } from '../../components/ListRow';
+import { useDetailNavigation } from '../../hooks/useDetailNavigation';
+import { useLocale } from '../../hooks/useLocale';
+import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
+
 export function RecycleBinRow() {
-  return null;
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { openDetail } = useDetailNavigation();
+  const itemCount = useSummaries('deleted').length;
+  const isLoaded = useLoadStatus() === 'loaded';
+  return (
+    <LinkRow
+      title={t('recycleBin.title')}
+      value={isLoaded && itemCount > 0 ? itemCount.toLocaleString(locale) : undefined}
+      leading={<IconTile icon={Trash} color="success" />}
+      onPress={() => openDetail('RecycleBin')}
+    />
+  );
 }
