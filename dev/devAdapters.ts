@@ -1,9 +1,10 @@
 import { get, set } from 'idb-keyval';
 
+import { createBrowserAdapters } from '../desktop/adapters/browserAdapters';
+import { phoneLifecycle } from '../mobile/adapters/lifecycle';
 import type { Adapters } from '../mobile/state/adapters';
 import type { Clipboard } from '../src/ports/clipboard';
 import type { Lifecycle, LifecycleEvent } from '../src/ports/lifecycle';
-import { createBrowserAdapters } from './adapters/browserAdapters';
 import type { DevMenu } from './devMenu';
 import { BIOMETRIC_OUTCOMES, FakeBiometrics } from './fakes/fakeBiometrics';
 import { FakePermissions, PERMISSION_OUTCOMES } from './fakes/fakePermissions';
@@ -13,10 +14,10 @@ import { createDevSettingsAdapters } from './features/settings';
 import { createDevBackupAdapters } from './features/backup';
 import { createDevWatchAdapters } from './features/watch';
 
-function createDevBiometrics(menu: DevMenu): FakeBiometrics {
+function createDevBiometrics(menu: DevMenu, deviceName: string): FakeBiometrics {
   const biometrics = new FakeBiometrics({
-    readKey: () => get('biometricKey'),
-    writeKey: (key) => set('biometricKey', key),
+    readKey: () => get(`${deviceName}/biometricKey`),
+    writeKey: (key) => set(`${deviceName}/biometricKey`, key),
   });
   menu.addChoice(
     'Face unlock result',
@@ -71,13 +72,14 @@ function addWriteFailureChoice(clipboard: Clipboard, menu: DevMenu): Clipboard {
 }
 
 /** Real encryption and storage in the browser, and stand-ins for what only a phone has. */
-export function createDevAdapters(menu: DevMenu): Adapters {
-  const adapters = createBrowserAdapters();
+export function createDevAdapters(menu: DevMenu, deviceName: string): Adapters {
+  const adapters = createBrowserAdapters(deviceName);
   return {
     ...adapters,
-    lifecycle: addBackgroundAction(adapters.lifecycle, menu),
+    // Locks on a hidden tab and not on blur, so that developer tools and a second window work.
+    lifecycle: addBackgroundAction(phoneLifecycle, menu),
     clipboard: addWriteFailureChoice(adapters.clipboard, menu),
-    biometrics: createDevBiometrics(menu),
+    biometrics: createDevBiometrics(menu, deviceName),
     permissions: createDevPermissions(menu),
     ...createDevNotesAdapters(menu, adapters),
     ...createDevVaultAdapters(menu, adapters),

@@ -1,28 +1,39 @@
 import '@expo/metro-runtime';
-import './browser.css';
+import '../desktop/browser.css';
 
 import { registerRootComponent } from 'expo';
 import { clear } from 'idb-keyval';
 
 import { App } from '../mobile/App';
+import type { Files } from '../src/ports/files';
 import { createDevAdapters } from './devAdapters';
 import { DevMenu } from './devMenu';
 import { createSampleBook } from './sample/sampleBook';
 import { SAMPLE_PASSWORD } from './sample/samplePassword';
 
-async function resetPreview(query: string) {
+// `?sample` creates the sample book. Each `?device=<name>` keeps a book of its own.
+const query = new URLSearchParams(location.search);
+
+async function resetPreview(files: Files, { hasSample }: { hasSample: boolean }) {
+  await files.deleteDirectory('');
   await clear();
   localStorage.clear();
-  location.assign(`/${query}`);
+  if (hasSample) query.set('sample', '');
+  else query.delete('sample');
+  location.assign(`/?${query}`);
 }
 
 async function startPreview() {
   const menu = new DevMenu();
-  const adapters = createDevAdapters(menu);
-  menu.addAction('Reset to a fresh install', () => resetPreview(''));
-  menu.addAction(`Reset to the sample book ("${SAMPLE_PASSWORD}")`, () => resetPreview('?sample'));
+  const adapters = createDevAdapters(menu, query.get('device') ?? 'first');
+  menu.addAction('Reset to a fresh install', () =>
+    resetPreview(adapters.files, { hasSample: false }),
+  );
+  menu.addAction(`Reset to the sample book ("${SAMPLE_PASSWORD}")`, () =>
+    resetPreview(adapters.files, { hasSample: true }),
+  );
 
-  if (new URLSearchParams(location.search).has('sample')) await createSampleBook(adapters);
+  if (query.has('sample')) await createSampleBook(adapters);
   registerRootComponent(() => <App adapters={adapters} />);
 }
 

@@ -1,8 +1,10 @@
 import type { Observable } from '../common/observable';
 
+export type PersistenceStatus = 'checking' | 'evictable' | 'persistent';
+
 /** Present where storage is evictable by default. A browser exempts an installed app. */
 export interface StoragePersistence {
-  status: Observable<'checking' | 'evictable' | 'persistent'>;
+  status: Observable<PersistenceStatus>;
   /** True while `promptInstall` can open the browser's install dialog. */
   canPromptInstall: Observable<boolean>;
   promptInstall(): Promise<void>;

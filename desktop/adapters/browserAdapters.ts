@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { systemClock } from '../../mobile/adapters/clock';
+import { getDeviceLocale } from '../../mobile/adapters/deviceLocale';
+import type { Adapters } from '../../mobile/state/adapters';
+import { KDF_PARAMETERS } from '../../src/crypto/keyDerivation';
+import { browserClipboard } from './clipboard';
+import { browserCrypto } from './crypto';
+import { interceptFieldCopies } from './fieldCopies';
+import { createKeyboardShortcuts } from './keyboardShortcuts';
+import { desktopLifecycle } from './lifecycle';
+import { createBrowserStorage } from './storage';
+import { createWindowOwnership } from './windowOwnership';
+
+/** Each `rootName` is a separate book in this origin's storage. */
+export function createBrowserAdapters(rootName: string): Adapters {
+  return {
+    ...createBrowserStorage(rootName),
+    clipboard: browserClipboard,
+    clock: systemClock,
+    crypto: browserCrypto,
+    deviceLocale: getDeviceLocale(),
+    fieldCopies: interceptFieldCopies(),
+    flagStorage: AsyncStorage,
+    kdfParameters: KDF_PARAMETERS,
+    keyboardShortcuts: createKeyboardShortcuts(),
+    lifecycle: desktopLifecycle,
+    windowOwnership: createWindowOwnership(rootName),
+  };
+}

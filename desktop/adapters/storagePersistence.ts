@@ -1,0 +1,34 @@
+import { createObservable } from '../../src/common/observable';
+import type { PersistenceStatus, StoragePersistence } from '../../src/ports/storagePersistence';
+
+/** Chromium's `beforeinstallprompt` event. `prompt` works once. */
+interface InstallPromptEvent extends Event {
+  prompt(): Promise<unknown>;
+}
+
+export function createStoragePersistence(): StoragePersistence {
+  const status = createObservable<PersistenceStatus>('checking');
+  const canPromptInstall = createObservable(false);
+  let installPrompt: InstallPromptEvent | null = null;
+
+  async function requestPersistence() {
+    status.setValue((await navigator.storage.persist()) ? 'persistent' : 'evictable');
+  }
+
+  addEventListener('beforeinstallprompt', (event) => {
+    installPrompt = event as InstallPromptEvent;
+    canPromptInstall.setValue(true);
+  });
+  addEventListener('appinstalled', () => void requestPersistence());
+  void requestPersistence();
+
+  return {
+    status,
+    canPromptInstall,
+    requestPersistence,
+    async promptInstall() {
+      canPromptInstall.setValue(false);
+      await installPrompt?.prompt();
+    },
+  };
+}

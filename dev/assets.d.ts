@@ -1,6 +1,0 @@
-declare module '*.wasm' {
-  const url: string;
-  export default url;
-}
-
-declare module '*.css';

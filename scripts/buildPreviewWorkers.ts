@@ -1,0 +1,3 @@
+import { buildWorkers } from './desktop/buildWorkers';
+
+buildWorkers('dev');
