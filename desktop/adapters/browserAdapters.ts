@@ -4,11 +4,13 @@ import { systemClock } from '../../mobile/adapters/clock';
 import { getDeviceLocale } from '../../mobile/adapters/deviceLocale';
 import type { Adapters } from '../../mobile/state/adapters';
 import { KDF_PARAMETERS } from '../../src/crypto/keyDerivation';
+import { browserBackupFiles } from './backupFiles';
 import { browserClipboard } from './clipboard';
 import { browserCrypto } from './crypto';
 import { interceptFieldCopies } from './fieldCopies';
 import { createKeyboardShortcuts } from './keyboardShortcuts';
 import { desktopLifecycle } from './lifecycle';
+import { browserPhotoLibrary } from './photos';
 import { createBrowserStorage } from './storage';
 import { createWindowOwnership } from './windowOwnership';
 
@@ -16,6 +18,7 @@ import { createWindowOwnership } from './windowOwnership';
 export function createBrowserAdapters(rootName: string): Adapters {
   return {
     ...createBrowserStorage(rootName),
+    backupFiles: browserBackupFiles,
     clipboard: browserClipboard,
     clock: systemClock,
     crypto: browserCrypto,
@@ -25,6 +28,7 @@ export function createBrowserAdapters(rootName: string): Adapters {
     kdfParameters: KDF_PARAMETERS,
     keyboardShortcuts: createKeyboardShortcuts(),
     lifecycle: desktopLifecycle,
+    photoLibrary: browserPhotoLibrary,
     windowOwnership: createWindowOwnership(rootName),
   };
 }
