@@ -1,0 +1,62 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { restorePurchaseFromBackup } from '../../../src/billing/backupPurchase';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/form/FormTextField';
+import { IconButton } from '../../components/IconButton';
+import { useSessionAction } from '../../hooks/useSessionAction';
+import { useSession } from '../../state/services';
+import { FilePanel } from '../backup/FilePanel';
+import { usePickedBackupFile } from '../backup/usePickedBackupFile';
+
+export function BackupPurchaseForm({ onRestored }: { onRestored: () => void }) {
+  const { t } = useTranslation();
+  const { device } = useSession();
+  const form = useForm({ defaultValues: { password: '' } });
+  const { file, pickFile } = usePickedBackupFile(form.clearErrors);
+
+  const [submitForm, isPending] = useSessionAction(() =>
+    form.handleSubmit(async ({ password }) => {
+      if (!file) return;
+      const { status } = await restorePurchaseFromBackup(device, file, password);
+      if (status === 'restored') onRestored();
+      else form.setError('password', { message: t(`backupPurchase.${status}`) });
+    })(),
+  );
+
+  return (
+    <>
+      <AppText color="textSecondary">{t('backupPurchase.message')}</AppText>
+      {file ? (
+        <>
+          <FilePanel
+            file={file}
+            action={
+              <IconButton
+                icon={FolderOpen}
+                label={t('restore.pickAnother')}
+                isDisabled={isPending}
+                onPress={pickFile}
+              />
+            }
+          />
+          <FormTextField
+            form={form}
+            name="password"
+            label={t('backup.passwordLabel')}
+            isSecret
+            autoFocus
+            rules={{ required: t('restore.passwordEmpty') }}
+            onSubmitEditing={submitForm}
+          />
+          <Button label={t('restore.open')} isLoading={isPending} onPress={submitForm} />
+        </>
+      ) : (
+        <Button icon={FolderOpen} label={t('restore.pick')} onPress={pickFile} />
+      )}
+    </>
+  );
+}
