@@ -1,5 +1,6 @@
 import type { NotesAdapters } from '../../state/features/notes';
+import { createPhoneTextModel } from '../textModel';
 
 export function createPhoneNotesAdapters(): NotesAdapters {
-  return {};
+  return { textModel: createPhoneTextModel() };
 }

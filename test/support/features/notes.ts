@@ -1,3 +1,6 @@
+import { FakeTextModel } from '../../../dev/fakes/fakeTextModel';
 import type { CoreTestDevice } from '../testDevice';
 
-export const createTestNotesAdapters: (device: CoreTestDevice) => object = () => ({});
+export function createTestNotesAdapters({ clock }: CoreTestDevice) {
+  return { textModel: new FakeTextModel(clock) };
+}
