@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { TabScreen, TabScrollView } from '../../components/scaffold/TabScreen';
 import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
 import { useToday } from '../../hooks/useToday';
+import { BackupReminder } from '../backup/BackupReminder';
 import { TitleSearchLink } from '../titleSearch/TitleSearchLink';
 import { CalendarNoteList } from './list/CalendarNoteList';
 import { FilterBar } from './list/FilterBar';
@@ -62,7 +63,7 @@ function FilteredNotes() {
   if (view.mode === 'calendar') return <CalendarNoteList notes={notes} view={view} />;
   if (view.mode === 'search' && view.query.trim() !== '')
     return <SearchResults notes={notes} query={view.query} />;
-  return <NoteList notes={notes} emptyState={<NoMatches />} />;
+  return <NoteList notes={notes} header={<BackupReminder />} emptyState={<NoMatches />} />;
 }
 
 export function NotesTab() {
