@@ -4,6 +4,7 @@ import { EXCERPT_LENGTH } from './noteText';
 
 /** Short enough that the match is within two lines of a list row, in full-width scripts too. */
 const LEADING_CONTEXT_LENGTH = 20;
+const SNIPPET_BLOCK_COUNT = 2;
 
 interface TextSegment {
   text: string;
@@ -60,9 +61,10 @@ function findSourceOffset(text: string, foldedOffset: number): number {
 
 /** Returns an excerpt that starts shortly before the first match of `term`, or null if none. */
 export function createSnippet(body: string, term: string): string | null {
-  const block = parseBlocks(body).find(({ content }) => foldText(content).includes(term));
-  if (!block) return null;
-  const text = toPlainText([block]);
+  const blocks = parseBlocks(body);
+  const blockIndex = blocks.findIndex(({ content }) => foldText(content).includes(term));
+  if (blockIndex === -1) return null;
+  const text = toPlainText(blocks.slice(blockIndex, blockIndex + SNIPPET_BLOCK_COUNT));
   const matchOffset = findSourceOffset(text, foldText(text).indexOf(term));
   if (matchOffset <= LEADING_CONTEXT_LENGTH) return truncateText(text, EXCERPT_LENGTH);
   const leadingContext = text

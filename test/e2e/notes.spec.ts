@@ -104,7 +104,7 @@ test('writes an entry with the toolbar and seals it', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: /Packing.*Sealed until 15/ })).toBeVisible();
 });
 
-test('saves and opens a very long first entry', async ({ app }) => {
+test('saves and opens a very long first entry', async ({ app, page }) => {
   await app.createBook('correct horse battery');
   await app.captureScreen('notes-empty');
   await app.selectTab('Me');
@@ -119,14 +119,37 @@ test('saves and opens a very long first entry', async ({ app }) => {
   await app.captureScreen('notes-too-long');
   const literalLine =
     '<img src="https://example.com/a.png"> ![photo](https://example.com/b.png) 🌊';
-  await app.fillField(
-    'Entry',
-    `${literalLine}\nمرحبا **بالعالم**\n${'A **long** day at sea.\n'.repeat(9_000)}`,
-  );
+  const body = `${literalLine}\nمرحبا **بالعالم**\n${'A **long** day at sea.\n'.repeat(9_000)}`;
+  // Pasted, because Chromium inserts filled text one line at a time.
+  await page.evaluate((text) => navigator.clipboard.writeText(text), body);
+  await app.getField('Entry').press('ControlOrMeta+a');
+  await page.keyboard.press('ControlOrMeta+v');
+  await expect
+    .poll(async () => (await app.getField('Entry').inputValue()).length)
+    .toBe(body.length);
   await app.pressButton('Save');
   await app.pressButton(/<img src/);
   await expect(app.getText(literalLine)).toBeVisible();
   await app.captureScreen('notes-reader-long');
+});
+
+test('keeps the day of an entry when the time zone changes', async ({ app, page, context }) => {
+  // These zones are 25 hours apart, so they are never on the same day.
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Kiritimati' });
+  await app.openSampleBook();
+  await app.pressButton('New entry');
+  await app.fillField('Entry', 'Before the flight');
+  await app.pressButton('Back');
+  const row = page.getByRole('button', { name: /Before the flight/ });
+  const rowText = await row.textContent();
+
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Pago_Pago' });
+  await app.pressButton('Lock now');
+  await app.unlockBook(SAMPLE_PASSWORD);
+
+  expect(await page.evaluate(() => new Date().getTimezoneOffset())).toBe(660);
+  await expect(row).toHaveText(rowText);
 });
 
 test('offers writing help', async ({ app }) => {

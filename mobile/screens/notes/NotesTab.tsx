@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMonthOfDay } from '../../../src/common/calendarDay';
-import { filterNotes } from '../../../src/notes/noteList';
+import { filterNotes, type NoteFilter } from '../../../src/notes/noteList';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
 import { IconButton } from '../../components/IconButton';
@@ -55,15 +55,20 @@ function ViewButtons() {
   );
 }
 
-function FilteredNotes() {
+function FilteredNotes({ filter }: { filter: NoteFilter }) {
   const allNotes = useSummaries('note');
-  const [filter] = useNoteFilter();
   const [view] = useListView();
   const notes = useMemo(() => filterNotes(allNotes, filter), [allNotes, filter]);
   if (view.mode === 'calendar') return <CalendarNoteList notes={notes} view={view} />;
   if (view.mode === 'search' && view.query.trim() !== '')
     return <SearchResults notes={notes} query={view.query} />;
-  return <NoteList notes={notes} header={<BackupReminder />} emptyState={<NoMatches />} />;
+  return (
+    <NoteList
+      notes={notes}
+      header={view.mode === 'list' ? <BackupReminder /> : undefined}
+      emptyState={<NoMatches />}
+    />
+  );
 }
 
 export function NotesTab() {
@@ -71,6 +76,7 @@ export function NotesTab() {
   const hasNotes = useSummaries('note').length > 0;
   const isLoading = useLoadStatus() === 'loading';
   const [view, setView] = useListView();
+  const [filter] = useNoteFilter();
   const createNote = useCreateNote();
   const createAction = {
     label: t('notes.new'),
@@ -108,7 +114,8 @@ export function NotesTab() {
         </>
       )}
       <FilterBar />
-      <FilteredNotes />
+      {/* The key returns the list to its top when the filter changes. */}
+      <FilteredNotes key={JSON.stringify(filter)} filter={filter} />
     </TabScreen>
   );
 }

@@ -18,22 +18,34 @@ export function createInsertion(offset: number, text: string): TextEdit {
   return { start: offset, end: offset, text };
 }
 
-function mapOffset(offset: number, { start, end, text }: TextEdit): number {
-  return offset < start ? offset : start + text.length + Math.max(0, offset - end);
-}
-
-function applyEdit({ text, selection }: EditorState, edit: TextEdit): EditorState {
-  const start = mapOffset(selection.start, edit);
-  const end = edit.start === selection.end ? selection.end : mapOffset(selection.end, edit);
-  return {
-    text: text.slice(0, edit.start) + edit.text + text.slice(edit.end),
-    selection: { start, end: Math.max(start, end) },
-  };
+/** Returns where `offset` is after `edits`. An offset inside an edit moves to the edit's end. */
+function mapOffset(offset: number, edits: TextEdit[]): number {
+  return edits
+    .filter(({ start }) => start <= offset)
+    .reduce(
+      (sum, { start, end, text }) => sum + text.length - (Math.min(end, offset) - start),
+      offset,
+    );
 }
 
 /** Applies non-overlapping edits. Text inserted at an edge of the selection stays outside it. */
-export function applyEdits(state: EditorState, edits: TextEdit[]): EditorState {
-  return [...edits]
-    .sort((left, right) => right.start - left.start || right.end - left.end)
-    .reduce(applyEdit, state);
+export function applyEdits({ text, selection }: EditorState, edits: TextEdit[]): EditorState {
+  const sortedEdits = [...edits].sort(
+    (left, right) => left.start - right.start || left.end - right.end,
+  );
+  const parts: string[] = [];
+  let offset = 0;
+  for (const edit of sortedEdits) {
+    parts.push(text.slice(offset, edit.start), edit.text);
+    offset = edit.end;
+  }
+  const start = mapOffset(selection.start, edits);
+  const end = mapOffset(
+    selection.end,
+    edits.filter((edit) => edit.start < selection.end),
+  );
+  return {
+    text: parts.join('') + text.slice(offset),
+    selection: { start, end: Math.max(start, end) },
+  };
 }

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { continueList } from '../../../../src/notes/markdown/lineEditing';
+import { completeLineBreak } from '../../../../src/notes/markdown/lineBreak';
 import type { TextRange } from '../../../../src/notes/markdown/lines';
 import { createCursor, type EditorState } from '../../../../src/notes/markdown/textEdit';
 import { BareTextInput } from '../../../components/form/BareTextInput';
@@ -50,7 +50,7 @@ export function BodyInput({ ref, form, initialCursorOffset, autoFocus }: BodyInp
     const previousText = form.getValues('body');
     // The change event precedes its selection event, so the new cursor is computed from the old.
     const selection = createCursor(selectionRef.current.end + text.length - previousText.length);
-    const nextState = continueList(previousText, { text, selection });
+    const nextState = completeLineBreak(previousText, { text, selection });
     if (nextState.text !== text) return replaceState(nextState);
     trackSelection(selection);
     onChange(text);

@@ -33,8 +33,12 @@ export function CalendarNoteList({ notes, view: { month, selectedDay } }: Calend
 
   function getCell(day: CalendarDay): CalendarCell {
     const writingDay = writingDays.get(day);
-    if (!writingDay)
-      return { content: <DayCircle day={day} variant={day === today ? 'outlined' : 'plain'} /> };
+    if (!writingDay) {
+      const emptyVariant = day === selectedDay ? 'dashed' : 'plain';
+      return {
+        content: <DayCircle day={day} variant={day === today ? 'outlined' : emptyVariant} />,
+      };
+    }
     const { mood, noteCount: count } = writingDay;
     const variant = day === selectedDay ? 'filled' : 'tinted';
     return {
@@ -46,8 +50,9 @@ export function CalendarNoteList({ notes, view: { month, selectedDay } }: Calend
   }
 
   function pressDay(day: CalendarDay) {
-    setView({ mode: 'calendar', month, selectedDay: day === selectedDay ? null : day });
-    if (!writingDays.has(day)) createNote(day);
+    const hasNotes = writingDays.has(day);
+    setView({ mode: 'calendar', month, selectedDay: hasNotes && day !== selectedDay ? day : null });
+    if (!hasNotes) createNote(day);
   }
 
   return (
@@ -76,6 +81,6 @@ export function CalendarNoteList({ notes, view: { month, selectedDay } }: Calend
 }
 
 const styles = StyleSheet.create({
-  calendar: { padding: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.sm },
+  calendar: { padding: spacing.sm },
   emptyMessage: { padding: spacing.xl },
 });

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -41,6 +41,9 @@ export function NoteList({
   const today = useToday();
   const isLoading = useLoadStatus() === 'loading';
   const contentPadding = useTabContentPadding();
+  const listRef = useRef<FlashListRef<NoteSummary>>(null);
+  // The results of a new query start from their first row.
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [highlightedTerms]);
 
   function renderNote(note: NoteSummary, index: number) {
     const month = getMonthOfDay(note.date);
@@ -68,6 +71,7 @@ export function NoteList({
 
   return (
     <FlashList
+      ref={listRef}
       data={notes}
       keyExtractor={(note) => note.id}
       renderItem={({ item, index }) => renderNote(item, index)}
@@ -75,7 +79,13 @@ export function NoteList({
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Gives the gap a second child, so that it exists only while `header` renders. */}
+          <View />
+        </View>
+      }
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState && (isLoading ? <LoadingState /> : emptyState)}
       onScrollBeginDrag={() => Keyboard.dismiss()}
@@ -84,6 +94,7 @@ export function NoteList({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: spacing.xs },
   sectionHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   laterSection: { paddingTop: spacing.lg },
 });

@@ -19,7 +19,7 @@ function BlockContent({ block: { type, marker, content } }: { block: Block }) {
   const palette = usePalette();
   switch (type) {
     case 'heading':
-      return <MarkdownText role="heading" variant="heading" content={content} isBold />;
+      return <MarkdownText role="heading" content={content} isBold style={styles.heading} />;
     case 'quote':
       return (
         <>
@@ -59,6 +59,7 @@ export function MarkdownBlock({ block, recordId, onEdit }: MarkdownBlockProps) {
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row', gap: spacing.sm },
+  heading: { fontSize: 23, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   quoteBar: { width: 3, marginEnd: spacing.xs, borderRadius: radii.pill },
   listMarker: { minWidth: 22 },
 });

@@ -5,7 +5,7 @@ import { AppText, type AppTextProps } from '../../../components/AppText';
 import { layout } from '../../../theme/layout';
 import { fontFamilies } from '../../../theme/tokens';
 
-interface MarkdownTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'role'> {
+interface MarkdownTextProps extends Pick<AppTextProps, 'color' | 'role' | 'style'> {
   content: string;
   isBold?: boolean;
   isItalic?: boolean;
@@ -21,10 +21,11 @@ export function MarkdownText({
   content,
   isBold = false,
   isItalic = false,
+  style,
   ...textProps
 }: MarkdownTextProps) {
   return (
-    <AppText variant="noteBody" style={layout.fill} {...textProps}>
+    <AppText variant="noteBody" style={[layout.fill, style]} {...textProps}>
       {parseSpans(content).map((span, index) => (
         <Text
           key={index}
