@@ -10,14 +10,17 @@ import { createDevAdapters } from './devAdapters';
 import { DevMenu } from './devMenu';
 import { createSampleBook } from './sample/sampleBook';
 import { SAMPLE_PASSWORD } from './sample/samplePassword';
+import { WatchSimulator } from './watch/WatchSimulator';
 
-// `?sample` creates the sample book. Each `?device=<name>` keeps a book of its own.
+// `?sample` creates the sample book, and `?watch` shows the watch. Each `?device=<name>` keeps a
+// book of its own.
 const query = new URLSearchParams(location.search);
 
 async function resetPreview(files: Files, { hasSample }: { hasSample: boolean }) {
   await files.deleteDirectory('');
   await clear();
   localStorage.clear();
+  sessionStorage.clear();
   if (hasSample) query.set('sample', '');
   else query.delete('sample');
   location.assign(`/?${query}`);
@@ -34,7 +37,11 @@ async function startPreview() {
   );
 
   if (query.has('sample')) await createSampleBook(adapters);
-  registerRootComponent(() => <App adapters={adapters} />);
+  registerRootComponent(() => (
+    <WatchSimulator adapters={adapters}>
+      <App adapters={adapters} />
+    </WatchSimulator>
+  ));
 }
 
 void startPreview();

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ErrorScreen } from './components/ErrorBoundary';
 import { useStartup } from './hooks/useStartup';
 import { createI18n } from './locales/i18n';
+import { DeviceEffects } from './navigation/DeviceEffects';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StoragePersistenceGate } from './screens/desktop/StoragePersistenceGate';
 import { WindowOwnershipGate } from './screens/desktop/WindowOwnershipGate';
@@ -47,6 +48,7 @@ function Startup({ onReady }: Pick<AppProps, 'onReady'>) {
         <StoragePersistenceGate>
           <RootNavigator />
         </StoragePersistenceGate>
+        <DeviceEffects />
       </ErrorBoundary>
     </ServicesContext>
   );

@@ -2,11 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { ClipboardGuard } from '../../src/clipboard/clipboardGuard';
 import { SessionManager } from '../../src/session/sessionManager';
+import { PendingShortcut } from '../../src/shortcuts/pendingShortcut';
+import { WatchReceiver } from '../../src/watch/watchReceiver';
 import { type Services, useAdapters } from '../state/services';
 
 type Startup = { status: 'loading' | 'failed' } | { status: 'ready'; services: Services };
 
-/** Opens the registry, and runs the auto-lock and the clipboard guard while the app is mounted. */
+/** Opens the registry, and runs the services that outlive a lock while the app is mounted. */
 export function useStartup(): { startup: Startup; retryStartup: () => void } {
   const adapters = useAdapters();
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
@@ -14,14 +16,23 @@ export function useStartup(): { startup: Startup; retryStartup: () => void } {
 
   useEffect(() => {
     async function startServices() {
+      const { watchLink, widgets } = adapters;
       const sessionManager = await SessionManager.open(adapters);
-      const clipboardGuard = new ClipboardGuard(adapters);
-      const stopAutoLock = sessionManager.device.autoLock.startMonitoring();
-      const stopClipboardGuard = clipboardGuard.startMonitoring();
-      setStartup({ status: 'ready', services: { sessionManager, clipboardGuard } });
+      const services: Services = {
+        sessionManager,
+        clipboardGuard: new ClipboardGuard(adapters),
+        pendingShortcut: new PendingShortcut(),
+        watchReceiver: watchLink && new WatchReceiver(sessionManager, watchLink),
+      };
+      const stopCallbacks = [
+        sessionManager.device.autoLock.startMonitoring(),
+        services.clipboardGuard.startMonitoring(),
+        widgets && services.pendingShortcut.startMonitoring(sessionManager, widgets),
+        services.watchReceiver?.startMonitoring(),
+      ];
+      setStartup({ status: 'ready', services });
       return () => {
-        stopAutoLock();
-        stopClipboardGuard();
+        stopCallbacks.forEach((stopMonitoring) => stopMonitoring?.());
         return sessionManager.close();
       };
     }

@@ -1,5 +1,7 @@
 import type { WatchAdapters } from '../../state/features/watch';
+import { createPhoneWatchLink } from '../watchLink';
+import { phoneWidgets } from '../widgets';
 
 export function createPhoneWatchAdapters(): WatchAdapters {
-  return {};
+  return { watchLink: createPhoneWatchLink(), widgets: phoneWidgets };
 }

@@ -1,1 +1,7 @@
-export type WatchAdapters = object;
+import type { WatchLink } from '../../../src/ports/watch';
+import type { Widgets } from '../../../src/ports/widgets';
+
+export interface WatchAdapters {
+  watchLink?: WatchLink;
+  widgets?: Widgets;
+}

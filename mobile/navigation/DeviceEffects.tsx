@@ -1,0 +1,9 @@
+import { usePublishWatchConfiguration } from '../screens/watch/usePublishWatchConfiguration';
+import { usePublishWidgetConfiguration } from '../screens/widget/usePublishWidgetConfiguration';
+
+/** The work that runs whether or not a space is open. */
+export function DeviceEffects() {
+  usePublishWatchConfiguration();
+  usePublishWidgetConfiguration();
+  return null;
+}
