@@ -1,0 +1,21 @@
+import { expect, test } from './fixtures';
+
+test('walks through title search', async ({ app }) => {
+  await app.openSampleBook();
+  await app.selectTab('Me');
+  await app.pressButton('Title search', 'switch');
+  await expect(app.getText('Try it')).toBeVisible();
+  await app.captureScreen('title-search-enabled');
+
+  await app.selectTab('Vault');
+  await app.pressButton('Search');
+  await app.fillField('Search', 'libary');
+  await app.captureScreen('title-search-link');
+  await app.pressButton('Search all titles');
+  await expect(app.getText('City library')).toBeVisible();
+
+  for (const [state, query] of Object.entries({ results: 'b', 'no-results': 'zzz', empty: '' })) {
+    await app.fillField('Search all titles', query);
+    await app.captureScreen(`title-search-${state}`);
+  }
+});
