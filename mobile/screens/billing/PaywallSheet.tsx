@@ -1,7 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +9,13 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
-import { Notice } from '../../components/Notice';
 import { RowPanel } from '../../components/Panel';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useDeviceSettings } from '../../hooks/useDeviceSettings';
 import { useAdapters } from '../../state/services';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
+import { NoStoreActions } from './NoStoreActions';
 import { StoreActions } from './StoreActions';
 import { useRemainingFreeItemCount } from './useRemainingFreeItemCount';
 
@@ -44,11 +43,7 @@ export function PaywallSheet({ onResolve }: { onResolve: (isPurchased: boolean) 
       onClose={() => onResolve(false)}
       footer={
         <>
-          {billing ? (
-            <StoreActions billing={billing} />
-          ) : (
-            <Notice icon={Smartphone} color="textSecondary" message={t('paywall.noStore')} />
-          )}
+          {billing ? <StoreActions billing={billing} /> : <NoStoreActions />}
           <AppText variant="caption" color="textSecondary" align="center">
             {t('paywall.alwaysFree')}
           </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { restorePurchase } from '../../../src/billing/purchase';
+import type { Billing } from '../../../src/ports/billing';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useDeviceSettings } from '../../hooks/useDeviceSettings';
@@ -10,6 +11,7 @@ import { useSessionAction } from '../../hooks/useSessionAction';
 import { useAdapters, useSession } from '../../state/services';
 import { useToasts } from '../../state/toasts';
 import { usePalette } from '../../theme/theme';
+import { useRestorePurchaseFromBackup } from '../desktop/useRestorePurchaseFromBackup';
 
 export function RestorePurchaseRow() {
   const { t } = useTranslation();
@@ -18,15 +20,18 @@ export function RestorePurchaseRow() {
   const { device } = useSession();
   const { purchased } = useDeviceSettings();
   const { showToast } = useToasts();
+  const restoreFromBackup = useRestorePurchaseFromBackup();
 
-  const [requestRestore, isRestoring] = useSessionAction(async () => {
-    if (!billing) return;
-    const result = await restorePurchase(device, billing);
+  async function restoreFromStore(store: Billing) {
+    const result = await restorePurchase(device, store);
     if (result !== 'purchased' && result !== 'cancelled')
       showToast({ message: t(`purchase.results.${result}`), tone: 'error' });
-  });
+  }
+  const [requestRestore, isRestoring] = useSessionAction(() =>
+    billing ? restoreFromStore(billing) : restoreFromBackup(),
+  );
 
-  if (!billing || purchased) return null;
+  if (purchased) return null;
   return (
     <ListRow
       title={t('purchase.restore')}
