@@ -11,6 +11,8 @@ import { createTestDevice, type TestDevice } from './testDevice';
 /** Waits for storage jobs, and the renders that they cause, to finish. */
 async function waitUntilSettled() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  // A list that has just mounted sets state in the next frame.
+  await act(() => new Promise(requestAnimationFrame));
 }
 
 /** A fresh install on the platform of the current Jest preset. */
