@@ -6,6 +6,7 @@ export type TaskStage =
   | 'importing'
   | 'preparing'
   | 'connecting'
+  | 'awaitingReceiver'
   | 'awaitingConfirmation'
   | 'sending'
   | 'awaitingCommit';

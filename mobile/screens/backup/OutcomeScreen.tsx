@@ -12,16 +12,19 @@ interface OutcomeAction {
   onPress: () => void;
 }
 
-interface OutcomeScreenProps {
-  icon: LucideIcon;
-  color?: ColorName;
-  title: string;
-  message: string;
+export interface OutcomeActions {
   action: OutcomeAction;
   secondaryAction?: OutcomeAction;
 }
 
-/** How a backup, restore or transfer ended, and what to do next. */
+interface OutcomeScreenProps extends OutcomeActions {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  message: string;
+}
+
+/** A step of a backup, restore or transfer that has one thing to say, and what to do next. */
 export function OutcomeScreen({
   color = 'warning',
   action,

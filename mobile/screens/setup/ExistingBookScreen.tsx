@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { RowPanel } from '../../components/Panel';
 import { Screen } from '../../components/scaffold/Screen';
 import { RestoreRow } from '../backup/RestoreRow';
+import { ReceiveRow } from '../transfer/ReceiveRow';
 
 export function ExistingBookScreen() {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function ExistingBookScreen() {
     >
       <RowPanel>
         <RestoreRow isAfterSetup />
+        <ReceiveRow isAfterSetup />
       </RowPanel>
     </Screen>
   );
