@@ -3,6 +3,7 @@ import type { DevMenu } from './devMenu';
 import { FakeTransport, type Packet } from './fakes/fakeTransport';
 
 const SECOND_DEVICE = 'second-device';
+const SLOW_BYTES_PER_MS = 2;
 
 type StorageAdapters = Pick<CoreAdapters, 'files' | 'openDatabase'>;
 
@@ -33,8 +34,9 @@ export function createWindowTransport(menu: DevMenu): FakeTransport {
   menu.addAction('Open a second device', () =>
     window.open(`/?${SECOND_DEVICE}`, SECOND_DEVICE, 'width=390,height=844'),
   );
-  menu.addChoice('Wi-Fi', ['on', 'off'], (value) => {
-    transport.isOnWifi = value === 'on';
+  menu.addChoice('Wi-Fi', ['on', 'slow', 'off'], (value) => {
+    transport.isOnWifi = value !== 'off';
+    transport.bytesPerMs = value === 'slow' ? SLOW_BYTES_PER_MS : Infinity;
     transport.dropConnections();
   });
   return transport;

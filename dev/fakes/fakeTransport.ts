@@ -14,6 +14,7 @@ export class FakeTransport implements Transport {
   private readonly connections = new Set<Connection>();
 
   isOnWifi = true;
+  bytesPerMs = Infinity;
 
   /** `sendPacket` must deliver to the other device's `receivePacket`. */
   constructor(public sendPacket: (packet: Packet) => void = () => {}) {}
@@ -63,17 +64,23 @@ export class FakeTransport implements Transport {
 
   private createConnection(source: number, target: number): Connection {
     const buffer = new ReceiveBuffer();
+    let interruptWrite: (() => void) | undefined;
     this.handlers.set(source, (packet) =>
       packet.type === 'data' ? buffer.pushBytes(packet.bytes) : buffer.endStream(),
     );
     const connection: Connection = {
       readBytes: (byteCount) => buffer.readBytes(byteCount),
       writeBytes: async (bytes) => {
+        await new Promise<void>((resolve) => {
+          interruptWrite = resolve;
+          setTimeout(resolve, bytes.length / this.bytesPerMs);
+        });
         if (buffer.hasEnded) throw new Error(`The connection to port ${target} is closed`);
         this.sendPacket({ type: 'data', source, target, bytes });
       },
       close: () => {
         buffer.endStream();
+        interruptWrite?.();
         this.handlers.delete(source);
         this.connections.delete(connection);
         this.sendPacket({ type: 'close', source, target });

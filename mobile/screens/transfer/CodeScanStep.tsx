@@ -69,7 +69,7 @@ export function CodeScanStep({ QrScanner, onCode, onTypeCode }: CodeScanStepProp
       }
     >
       <Panel style={styles.viewfinder}>
-        {status === 'ready' && <QrScanner onScan={handleScan} onError={reportFailure} />}
+        {status === 'granted' && <QrScanner onScan={handleScan} onError={reportFailure} />}
         <View aria-hidden style={[StyleSheet.absoluteFill, layout.center]}>
           <Scan size="88%" strokeWidth={0.3} color={palettes.dark.primary} />
         </View>

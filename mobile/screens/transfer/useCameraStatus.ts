@@ -1,24 +1,19 @@
 import { useEffect, useState } from 'react';
 
+import { ensurePermission } from '../../../src/session/ensurePermission';
 import { useAdapters, useSession } from '../../state/services';
 
-type CameraStatus = 'pending' | 'ready' | 'denied' | 'failed';
+type CameraStatus = 'pending' | 'granted' | 'denied' | 'locked' | 'failed';
 
 /** Asks for the camera permission when the calling component mounts. */
 export function useCameraStatus() {
   const { permissions } = useAdapters();
   const { autoLock } = useSession().device;
-  const [status, setStatus] = useState<CameraStatus>('pending');
+  const [status, setStatus] = useState<CameraStatus>(permissions ? 'pending' : 'granted');
 
   useEffect(() => {
-    async function requestCamera(): Promise<CameraStatus> {
-      if (!permissions || (await permissions.hasPermission('camera'))) return 'ready';
-      const call = await autoLock.runWithAutoLockSuspended(() =>
-        permissions.requestPermission('camera'),
-      );
-      return call.value ? 'ready' : 'denied';
-    }
-    requestCamera().then(setStatus, () => setStatus('failed'));
+    if (permissions)
+      ensurePermission(autoLock, permissions, 'camera').then(setStatus, () => setStatus('failed'));
   }, [permissions, autoLock]);
 
   return { status, reportFailure: () => setStatus('failed') };
