@@ -7,12 +7,15 @@ import type { Session } from '../../src/session/session';
 import type { SessionManager } from '../../src/session/sessionManager';
 import { createMemoryFile } from '../fakes/fakeBackupFiles';
 import { addRecords } from './records';
-import { type createTestBook, requireSession } from './testBook';
+import { requireSession } from './testBook';
 import type { TestDevice } from './testDevice';
 
 export const BACKUP_PASSWORD = 'paper lantern orchard';
 
-export type TestBook = Awaited<ReturnType<typeof createTestBook>>;
+export interface TestBook {
+  device: TestDevice;
+  manager: SessionManager;
+}
 
 export function getOpenSession(manager: SessionManager): Session {
   return requireSession(manager.state.getValue());
