@@ -1,4 +1,35 @@
-import type { BackupFiles, OutputFile, TemporaryFile } from '../../src/ports/backupFiles';
+import type {
+  BackupFiles,
+  ExportOutcome,
+  OutputFile,
+  TemporaryFile,
+} from '../../src/ports/backupFiles';
+
+declare global {
+  interface Window {
+    showSaveFilePicker?: (options: { suggestedName: string }) => Promise<FileSystemFileHandle>;
+  }
+}
+
+function downloadBlob(name: string, content: Blob): ExportOutcome {
+  const href = URL.createObjectURL(content);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+  return 'unknown';
+}
+
+async function saveBlob(name: string, content: Blob): Promise<ExportOutcome> {
+  // Firefox and Safari have no save dialog, and a book must never be left without a backup.
+  if (!window.showSaveFilePicker) return downloadBlob(name, content);
+  try {
+    const handle = await window.showSaveFilePicker({ suggestedName: name });
+    await content.stream().pipeTo(await handle.createWritable());
+    return 'saved';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
+    throw error;
+  }
+}
 
 /** The browser pages a large Blob out to disk, so a backup is never held in memory whole. */
 function createBlobFile(name: string, initialContent = new Blob()): OutputFile {
@@ -16,12 +47,7 @@ function createBlobFile(name: string, initialContent = new Blob()): OutputFile {
     async deleteFile() {
       content = new Blob();
     },
-    async saveFile() {
-      const href = URL.createObjectURL(content);
-      Object.assign(document.createElement('a'), { href, download: name }).click();
-      URL.revokeObjectURL(href);
-      return 'unknown';
-    },
+    saveFile: () => saveBlob(name, content),
   };
 }
 

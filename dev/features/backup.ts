@@ -1,14 +1,14 @@
-import { browserBackupFiles } from '../../desktop/adapters/backupFiles';
 import type { BackupAdapters } from '../../mobile/state/features/backup';
-import type { CoreAdapters } from '../../src/ports/adapters';
 import type { DevMenu } from '../devMenu';
 import { createFakeQrScanner } from '../fakes/FakeQrScanner';
-import { createWindowTransport, selectDeviceStorage } from '../secondDevice';
+import { createWindowTransport } from '../windowTransport';
 
-export function createDevBackupAdapters(menu: DevMenu, adapters: CoreAdapters): BackupAdapters {
+export function createDevBackupAdapters(
+  menu: DevMenu,
+  { backupFiles }: BackupAdapters,
+): BackupAdapters {
   return {
-    ...selectDeviceStorage(adapters),
-    backupFiles: browserBackupFiles,
+    backupFiles,
     transport: createWindowTransport(menu),
     QrScanner: createFakeQrScanner(menu),
   };

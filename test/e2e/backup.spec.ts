@@ -34,8 +34,26 @@ async function openBackup(
   await app.pressButton('Open backup');
 }
 
+/** Playwright cannot operate the save dialog, so it is answered with a real private file handle. */
+async function saveThroughDialog(app: AppDriver) {
+  const fileHandle = await app.page.evaluateHandle(async () => {
+    const directory = await navigator.storage.getDirectory();
+    const handle = await directory.getFileHandle('saved.latchbook', { create: true });
+    window.showSaveFilePicker = async () => handle;
+    return handle;
+  });
+  await app.pressButton('Save to a folder');
+  await expect(app.getText('Backup saved')).toBeVisible();
+  return Buffer.from(
+    await fileHandle.evaluate(
+      async (handle) => new Uint8Array(await (await handle.getFile()).arrayBuffer()),
+    ),
+  );
+}
+
 test('walks through backup and restore', async ({ app, page }) => {
   await app.openSampleBook();
+  await captureState(app, 'Time for a backup', 'backup-reminder');
   await app.selectTab('Me');
   await app.pressButton(/^Backup and restore/);
   await captureState(app, 'No backup yet', 'backup-none');
@@ -46,11 +64,13 @@ test('walks through backup and restore', async ({ app, page }) => {
   await app.captureScreen('backup-password');
   await app.pressButton('Back up now');
   await captureState(app, 'Now save it', 'backup-ready');
+  await page.evaluate(() => (window.showSaveFilePicker = undefined));
   const download = page.waitForEvent('download');
   await app.pressButton('Save to a folder');
   const bytes = fs.readFileSync(await (await download).path());
   await captureState(app, 'Is the file saved?', 'backup-confirm-saved');
-  await app.pressButton('Yes, it is saved');
+  await app.pressButton('Not yet');
+  expect((await saveThroughDialog(app)).equals(bytes)).toBe(true);
   await captureState(app, 'Backup saved', 'backup-saved');
   await app.pressButton('Done');
   await captureState(app, 'Last backup', 'backup-last');
@@ -94,7 +114,8 @@ test('walks through a transfer to a fresh install', async ({ app: sender, page, 
   await captureState(sender, 'The code has expired', 'transfer-expired');
 
   const receiver = new AppDriver(await context.newPage());
-  await receiver.page.goto('/?second-device');
+  await receiver.page.goto('/?device=second');
+  await captureState(receiver, 'I already have a book', 'transfer-welcome');
   await receiver.pressButton('I already have a book');
   await receiver.fillField('Password', NEW_PASSWORD);
   await receiver.fillField('Type it again', NEW_PASSWORD);

@@ -1,36 +1,22 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { restoreBackup, type RestoreResult } from '../../../src/backup/restoreBackup';
-import type { TemporaryFile } from '../../../src/ports/backupFiles';
-import { useSessionAction } from '../../hooks/useSessionAction';
-import { useAdapters, useSession } from '../../state/services';
+import { useSession } from '../../state/services';
 import { ImportFailureScreen } from './ImportFailureScreen';
 import { ImportGate, type ImportParams } from './ImportGate';
 import { OutcomeScreen } from './OutcomeScreen';
 import { RestorePasswordStep } from './RestorePasswordStep';
 import { useImportTask } from './useImportTask';
+import { usePickedBackupFile } from './usePickedBackupFile';
 
 function RestoreFlow() {
   const { t } = useTranslation();
   const session = useSession();
-  const { backupFiles } = useAdapters();
-  const [file, setFile] = useState<TemporaryFile | null>(null);
   const { taskScreen, isRunning, result, startImport, clearResult } =
     useImportTask<RestoreResult>('backup');
-
-  useEffect(() => () => void Promise.allSettled([file?.deleteFile()]), [file]);
-
-  const [pickFile] = useSessionAction(async () => {
-    const call = await session.device.autoLock.runWithAutoLockSuspended(() =>
-      backupFiles.pickFile(),
-    );
-    if (call.status === 'locked') return call.value?.deleteFile();
-    clearResult();
-    return setFile(call.value ?? file);
-  });
+  const { file, pickFile } = usePickedBackupFile(clearResult);
 
   if (taskScreen) return taskScreen;
   if (!file) {
