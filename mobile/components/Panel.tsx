@@ -24,11 +24,16 @@ export function Panel({ style, children }: PanelProps) {
   );
 }
 
+interface RowPanelProps extends PropsWithChildren {
+  /** On a sheet, whose colour a panel would otherwise share. */
+  isInset?: boolean;
+}
+
 /** A panel of rows with a divider between each two. A child that renders nothing adds no divider. */
-export function RowPanel({ children }: PropsWithChildren) {
+export function RowPanel({ isInset, children }: RowPanelProps) {
   const palette = usePalette();
   return (
-    <Panel style={styles.rowPanel}>
+    <Panel style={[styles.rowPanel, isInset && { backgroundColor: palette.background }]}>
       {Children.map(children, (child) => (
         <Fragment>
           <View style={[styles.divider, { backgroundColor: palette.border }]} />

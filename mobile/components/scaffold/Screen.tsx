@@ -76,6 +76,7 @@ export function Screen({
         )}
         {isScrollable ? (
           <KeyboardAwareScrollView
+            tabIndex={0}
             // Leaves room for the footer, or for the button under the focused field.
             bottomOffset={Math.max(footerHeight, sizes.control) + spacing.xxl}
             keyboardShouldPersistTaps="handled"

@@ -87,6 +87,7 @@ export function useTabContentPadding(): { paddingBottom: number } {
 export function TabScrollView({ children }: PropsWithChildren) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.scrollContent, useTabContentPadding()]}

@@ -142,6 +142,7 @@ function SheetSurface({
             </View>
           </GestureDetector>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             scrollEnabled={!isFullScreen}
             contentContainerStyle={[styles.content, isFullScreen && layout.fill]}
