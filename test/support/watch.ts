@@ -1,5 +1,5 @@
-import { pairWatch } from '../../src/watch/watchPairing';
 import type { Session } from '../../src/session/session';
+import { pairWatch } from '../../src/watch/watchPairing';
 import { WatchClient } from '../../src/watch/watchClient';
 import { serializeWatchConfiguration } from '../../src/watch/watchConfiguration';
 import type { TestDevice } from './testDevice';

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: '12%',
-    paddingTop: '5%',
-    paddingBottom: '15%',
+    paddingTop: '8%',
+    paddingBottom: '14%',
   },
 });

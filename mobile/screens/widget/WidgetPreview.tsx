@@ -9,7 +9,7 @@ import { useDeviceSettings } from '../../hooks/useDeviceSettings';
 import { layout } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { radii, sizes, spacing } from '../../theme/tokens';
-import { SHORTCUT_ICONS } from './shortcutIcons';
+import { RECORD_TYPE_TILES } from '../records/recordTypeTiles';
 
 const WIDGET_SIZE = 170;
 const CONTROL_SIZE = 56;
@@ -37,7 +37,7 @@ export function WidgetPreview() {
         )}
         {widgetShortcuts.map((shortcut) => (
           <View key={shortcut} style={[layout.row, styles.button, buttonColors]}>
-            <Icon {...SHORTCUT_ICONS[shortcut]} size={18} />
+            <Icon {...RECORD_TYPE_TILES[shortcut]} size={18} />
             <AppText
               variant="labelStrong"
               numberOfLines={2}
@@ -50,7 +50,7 @@ export function WidgetPreview() {
         ))}
       </View>
       <View style={[layout.center, styles.control, { backgroundColor: palette.background }]}>
-        <Icon icon={SHORTCUT_ICONS[controlShortcut].icon} color="text" size={24} />
+        <Icon icon={RECORD_TYPE_TILES[controlShortcut].icon} color="text" size={24} />
       </View>
     </View>
   );

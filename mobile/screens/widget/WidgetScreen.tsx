@@ -16,7 +16,7 @@ import { useDeviceSettings } from '../../hooks/useDeviceSettings';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { usePrompts } from '../../state/prompts';
 import { useAdapters, useSession } from '../../state/services';
-import { SHORTCUT_ICONS } from './shortcutIcons';
+import { RECORD_TYPE_TILES } from '../records/recordTypeTiles';
 import { WidgetPreview } from './WidgetPreview';
 
 function ShortcutSwitch({ shortcut }: { shortcut: Shortcut }) {
@@ -29,7 +29,7 @@ function ShortcutSwitch({ shortcut }: { shortcut: Shortcut }) {
   return (
     <SwitchRow
       title={t(`widget.shortcuts.${shortcut}`)}
-      leading={<IconTile {...SHORTCUT_ICONS[shortcut]} />}
+      leading={<IconTile {...RECORD_TYPE_TILES[shortcut]} />}
       isOn={widgetShortcuts.includes(shortcut)}
       onChange={setIsShown}
     />
@@ -49,7 +49,7 @@ function ControlSection({ controlKind }: Pick<Widgets, 'controlKind'>) {
       items: SHORTCUTS.map((value) => ({
         value,
         label: t(`widget.shortcuts.${value}`),
-        ...SHORTCUT_ICONS[value],
+        ...RECORD_TYPE_TILES[value],
       })),
       selectedValue: controlShortcut,
     });
@@ -63,7 +63,7 @@ function ControlSection({ controlKind }: Pick<Widgets, 'controlKind'>) {
         <LinkRow
           title={t('widget.controlOpens')}
           value={t(`widget.shortcuts.${controlShortcut}`)}
-          leading={<IconTile {...SHORTCUT_ICONS[controlShortcut]} />}
+          leading={<IconTile {...RECORD_TYPE_TILES[controlShortcut]} />}
           onPress={chooseShortcut}
         />
       </RowPanel>

@@ -8,6 +8,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { useServices } from '../../state/services';
 import { useRecordsSegment } from '../records/useRecordsSegment';
+import { useVaultSection } from '../vault/useVaultSection';
 
 const SHORTCUT_TARGETS = {
   note: { tabName: 'notes', routeName: 'NoteEditor' },
@@ -19,11 +20,14 @@ const SHORTCUT_TARGETS = {
  * Keeps the restored routes, whose forms may hold unsaved text. A new record's form that is already
  * open moves to the top, because a second one would share its draft.
  */
-function buildOpenFormAction(state: NavigationState, name: keyof ReactNavigation.RootParamList) {
+function buildOpenFormAction(
+  state: NavigationState,
+  routeName: keyof ReactNavigation.RootParamList,
+) {
   const routes = state.routes.map(({ key, name, params }) => ({ key, name, params }));
   const form = routes.find(
-    (route) => route.name === name && !('recordId' in (route.params ?? {})),
-  ) ?? { name };
+    (route) => route.name === routeName && !('recordId' in (route.params ?? {})),
+  ) ?? { name: routeName };
   const otherRoutes = routes.filter((route) => route !== form);
   return CommonActions.reset({ index: otherRoutes.length, routes: [...otherRoutes, form] });
 }
@@ -35,6 +39,7 @@ export function usePendingShortcut(): void {
   const { ensureItemAllowed } = useFreeLimit();
   const [, setActiveTab] = useActiveTab();
   const [, setRecordsSegment] = useRecordsSegment();
+  const [, setVaultSection] = useVaultSection();
   const pressedShortcut = useObservable(pendingShortcut.shortcut);
 
   const [openForm] = useSessionAction(async (shortcut: Shortcut) => {
@@ -42,6 +47,7 @@ export function usePendingShortcut(): void {
     const { tabName, routeName } = SHORTCUT_TARGETS[shortcut];
     setActiveTab(tabName);
     if (shortcut === 'transaction') setRecordsSegment('spending');
+    if (shortcut === 'password') setVaultSection('password');
     navigation.dispatch((state) => buildOpenFormAction(state, routeName));
   });
 
