@@ -1,4 +1,3 @@
-import { browserPhotoLibrary } from '../../desktop/adapters/photos';
 import type { Adapters } from '../../mobile/state/adapters';
 import type { CoreAdapters } from '../../src/ports/adapters';
 import type { DevMenu } from '../devMenu';
@@ -19,8 +18,7 @@ function createDevCamera(menu: DevMenu) {
 export const createDevVaultAdapters: (
   menu: DevMenu,
   adapters: CoreAdapters,
-) => Pick<Adapters, 'DocumentCamera' | 'notifications' | 'photoLibrary'> = (menu) => ({
+) => Pick<Adapters, 'DocumentCamera' | 'notifications'> = (menu) => ({
   DocumentCamera: createDevCamera(menu),
   notifications: new FakeNotifications(),
-  photoLibrary: browserPhotoLibrary,
 });

@@ -52,7 +52,7 @@ test('walks through cards', async ({ app }) => {
   await app.pressButton('Purple', 'radio');
   await app.selectDevChoice('Permission result', 'denied');
   await app.pressButton('Save');
-  await expect(app.getText(/saved with no reminder/)).toBeVisible();
+  await expect(app.getText('Saved with no reminder')).toBeVisible();
   await app.captureScreen('vault-card-saved');
 });
 
@@ -108,6 +108,24 @@ test('resizes a picked photo and strips its EXIF', async ({ app }) => {
   const image = app.page.locator('img[src^="data:image/jpeg"]');
   await expect(image).toHaveJSProperty('naturalWidth', 2048);
   expect(atob((await image.getAttribute('src')).split(',')[1])).not.toMatch(/Exif|GPS 53/);
+});
+
+test('zooms a photo on a double tap and pans it on a drag', async ({ app }) => {
+  await openSection(app, 'Documents');
+  await app.pressButton(/^Robin Ashdown/);
+  await app.pressButton('Show back photo');
+  const image = app.page.getByRole('img', { name: 'Back' });
+  await expect(image).toHaveJSProperty('complete', true);
+  const { x, y, width, height } = await image.boundingBox();
+  const { mouse } = app.page;
+
+  await mouse.dblclick(x + 10, y + height / 2);
+  await expect.poll(async () => (await image.boundingBox()).width).toBe(width * 3);
+
+  await mouse.down();
+  await mouse.move(x + width, y + height / 2, { steps: 10 });
+  await mouse.up();
+  await expect.poll(async () => (await image.boundingBox()).x).toBeGreaterThan(x - width / 2);
 });
 
 test('walks through other items', async ({ app }) => {

@@ -106,6 +106,19 @@ it('deletes a replaced photo only after the save commits', async () => {
   expect(listMediaPaths(device)).toEqual([expect.not.stringContaining(replacedPath)]);
 });
 
+it('keeps the photo in the recycle bin, and deletes it on "Delete forever"', async () => {
+  const device = await openSavedDocumentWithPhoto();
+  await pressButton('Delete');
+  await selectTab('Me');
+  await pressButton(/Recycle bin/);
+  expect(listMediaPaths(device)).toHaveLength(1);
+
+  await pressButton('Empty bin');
+  await pressButton('Delete forever');
+
+  expect(listMediaPaths(device)).toEqual([]);
+});
+
 it('deletes the photo of a discarded form', async () => {
   const device = await openNewDocument();
   await pickFrontPhoto(device);
@@ -150,6 +163,16 @@ it('says when the camera cannot start', async () => {
   await openCamera();
 
   expect(screen.getByText(/^The camera could not start/)).toBeOnTheScreen();
+});
+
+it('says when a capture fails', async () => {
+  const device = await openNewDocument();
+  device.camera.outcome = 'captureFailed';
+  await openCamera();
+
+  await pressButton('Take the photo');
+
+  expect(screen.getByText(/^The photo could not be taken/)).toBeOnTheScreen();
 });
 
 it('links to settings when the camera is denied, and saves without photos', async () => {

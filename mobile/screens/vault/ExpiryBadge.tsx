@@ -41,7 +41,7 @@ export function ExpiryBadge({ status, isOnCard }: ExpiryBadgeProps) {
 const styles = StyleSheet.create({
   badge: {
     gap: 5,
-    maxWidth: '50%',
+    maxWidth: 150,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

@@ -2,6 +2,7 @@ import { addRecords } from '../../../test/support/records';
 import { createTestBook, relockBook } from '../../../test/support/testBook';
 import { buildCard } from '../../../test/support/vaultRecords';
 import { moveToRecycleBin } from '../../recycleBin/recycleBin';
+import { setDecoyPassword } from '../../session/decoy';
 import { reconcileCardReminders } from '../cardReminders';
 
 const CONTENT = { title: 'A card needs attention', channelName: 'Reminders' };
@@ -61,10 +62,11 @@ it('cancels the reminder of a binned card', async () => {
 });
 
 it("leaves another space's reminders alone", async () => {
-  const { reconcileReminders, listFireTimes } = await createReminderFixture();
+  const { manager, session, reconcileReminders, listFireTimes } = await createReminderFixture();
   await reconcileReminders();
+  await setDecoyPassword(session, 'decoy password');
 
-  await reconcileReminders((await createTestBook()).session);
+  await reconcileReminders(await relockBook(manager, 'decoy password'));
 
   expect(listFireTimes()).toHaveLength(1);
 });

@@ -12,7 +12,7 @@ import { layout } from '../../../theme/layout';
 import { usePalette } from '../../../theme/theme';
 import { applyOpacity, cardColors, radii, spacing } from '../../../theme/tokens';
 import { ExpiryBadge } from '../ExpiryBadge';
-import { CardBackground, CardChip } from './CardArtwork';
+import { CARD_ASPECT_RATIO, CardBackground, CardChip } from './CardArtwork';
 
 interface BankCardProps {
   bankName: string;
@@ -45,23 +45,26 @@ export function BankCard({
           isSelected && { borderWidth: 3, borderColor: palette.text },
         ]}
       />
-      <View style={[layout.row, styles.header]}>
-        <AppText variant="title" numberOfLines={2} style={[styles.text, layout.fill]}>
-          {bankName}
-        </AppText>
-        {expiryMonth && <ExpiryBadge isOnCard status={getCardExpiryStatus(expiryMonth, today)} />}
-      </View>
-      <CardChip />
-      <MonospaceText style={[styles.text, styles.number]}>
-        {maskCardNumber(lastDigits)}
-      </MonospaceText>
-      <View style={layout.row}>
-        <AppText variant="label" numberOfLines={1} style={[styles.text, styles.holder]}>
-          {holder}
-        </AppText>
-        <MonospaceText style={[styles.text, styles.expiry]}>
-          {expiryMonth ? formatExpiryMonth(expiryMonth) : t('card.expiryPlaceholder')}
+      <View style={styles.minHeightSpacer} />
+      <View style={styles.content}>
+        <View style={[layout.row, styles.header]}>
+          <AppText variant="title" numberOfLines={2} style={[styles.text, layout.fill]}>
+            {bankName}
+          </AppText>
+          {expiryMonth && <ExpiryBadge isOnCard status={getCardExpiryStatus(expiryMonth, today)} />}
+        </View>
+        <CardChip />
+        <MonospaceText style={[styles.text, styles.number]}>
+          {maskCardNumber(lastDigits)}
         </MonospaceText>
+        <View style={layout.row}>
+          <AppText variant="label" numberOfLines={1} style={[styles.text, styles.holder]}>
+            {holder}
+          </AppText>
+          <MonospaceText style={[styles.text, styles.expiry]}>
+            {expiryMonth ? formatExpiryMonth(expiryMonth) : t('card.expiryPlaceholder')}
+          </MonospaceText>
+        </View>
       </View>
     </View>
   );
@@ -70,16 +73,16 @@ export function BankCard({
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    flexDirection: 'row',
     width: '100%',
     maxWidth: 400,
-    minHeight: 216,
-    padding: 22,
     borderRadius: radii.panel,
     overflow: 'hidden',
   },
   edge: { borderWidth: 1, borderRadius: radii.panel, borderColor: applyOpacity(cardColors.text) },
+  // Percentage padding follows the width. Unlike `aspectRatio`, it lets large text grow the card.
+  minHeightSpacer: { paddingTop: `${100 / CARD_ASPECT_RATIO}%` },
+  content: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, padding: 20 },
   header: { minHeight: 24 },
   text: { color: cardColors.text },
   number: { fontSize: 21, lineHeight: 28 },

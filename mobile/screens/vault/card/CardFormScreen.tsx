@@ -84,21 +84,6 @@ function CardForm({ card }: { card?: RecordOf<'card'> }) {
       />
       <FormTextField
         form={form}
-        name="bankName"
-        nextName="holder"
-        label={t('card.bankName')}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        form={form}
-        name="holder"
-        nextName="number"
-        label={t('card.holder')}
-        isVerbatim
-        autoCapitalize="words"
-      />
-      <FormTextField
-        form={form}
         name="number"
         nextName="expiryMonth"
         label={t('card.number')}
@@ -109,12 +94,27 @@ function CardForm({ card }: { card?: RecordOf<'card'> }) {
       <FormTextField
         form={form}
         name="expiryMonth"
-        nextName="note"
+        nextName="holder"
         label={t('card.expiry')}
         placeholder={t('card.expiryPlaceholder')}
         isVerbatim
         keyboardType="number-pad"
         formatText={insertExpirySlash}
+      />
+      <FormTextField
+        form={form}
+        name="holder"
+        nextName="bankName"
+        label={t('card.holder')}
+        isVerbatim
+        autoCapitalize="words"
+      />
+      <FormTextField
+        form={form}
+        name="bankName"
+        nextName="note"
+        label={t('card.bankName')}
+        autoCapitalize="words"
       />
       <FormTextField form={form} name="note" label={t('common.note')} isVerbatim multiline />
     </FormScreen>

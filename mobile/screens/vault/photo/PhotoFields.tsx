@@ -41,31 +41,52 @@ function AddPhotoButton({ label, onPress }: { label: string; onPress: () => void
   );
 }
 
+interface PhotoFieldProps {
+  side: PhotoSide;
+  fileId: string | null | undefined;
+  canImport: boolean;
+  onChange: (fileId: string | null) => void;
+}
+
+function PhotoField({ side, fileId, canImport, onChange }: PhotoFieldProps) {
+  const { t } = useTranslation();
+  const label = t(`photo.sides.${side}.${fileId ? 'replace' : 'add'}`);
+  const importPhoto = usePhotoImport(label, onChange);
+  if (!fileId) return <AddPhotoButton label={label} onPress={importPhoto} />;
+  return (
+    <>
+      <HiddenPhoto side={side} fileId={fileId} />
+      <View style={[layout.row, layout.center]}>
+        {canImport && (
+          <IconButton icon={RefreshCw} variant="outlined" label={label} onPress={importPhoto} />
+        )}
+        <IconButton
+          icon={Trash}
+          variant="outlined"
+          label={t(`photo.sides.${side}.remove`)}
+          onPress={() => onChange(null)}
+        />
+      </View>
+    </>
+  );
+}
+
 /** The form holds file ids only. A photo is encrypted when it is added, so a draft keeps it. */
 export function PhotoFields({ form }: { form: UseFormReturn<RecordContent<'document'>> }) {
-  const { t } = useTranslation();
+  const { DocumentCamera, photoLibrary } = useAdapters();
+  const canImport = Boolean(DocumentCamera ?? photoLibrary);
   const values = useWatch({ control: form.control });
-  const { canImport, importPhoto } = usePhotoImport(form.setValue);
   usePhotoCleanupOnUnmount();
 
   function renderSide(side: PhotoSide) {
-    const fileId = values[side];
-    const label = t(`photo.sides.${side}.${fileId ? 'replace' : 'add'}`);
-    const importAction = { label, onPress: () => importPhoto(side, label) };
-    if (!fileId) return canImport && <AddPhotoButton {...importAction} />;
+    if (!canImport && !values[side]) return null;
     return (
-      <>
-        <HiddenPhoto side={side} fileId={fileId} />
-        <View style={[layout.row, layout.center]}>
-          {canImport && <IconButton icon={RefreshCw} variant="outlined" {...importAction} />}
-          <IconButton
-            icon={Trash}
-            variant="outlined"
-            label={t(`photo.sides.${side}.remove`)}
-            onPress={() => form.setValue(side, null)}
-          />
-        </View>
-      </>
+      <PhotoField
+        side={side}
+        fileId={values[side]}
+        canImport={canImport}
+        onChange={(fileId) => form.setValue(side, fileId)}
+      />
     );
   }
 

@@ -2,7 +2,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoSide } from '../../../../src/records/document';
 import { ensurePermission } from '../../../../src/session/ensurePermission';
 import { storePhoto } from '../../../../src/vault/photoFiles';
 import { useSessionAction } from '../../../hooks/useSessionAction';
@@ -12,7 +11,7 @@ import { useToasts } from '../../../state/toasts';
 import { CameraSheet } from './CameraSheet';
 
 /** Gets a photo from the camera or the library, encrypts it, and passes its file id to `onStored`. */
-export function usePhotoImport(onStored: (side: PhotoSide, fileId: string) => void) {
+export function usePhotoImport(title: string, onStored: (fileId: string) => void): () => void {
   const { t } = useTranslation();
   const { DocumentCamera, permissions, photoLibrary } = useAdapters();
   const session = useSession();
@@ -33,7 +32,7 @@ export function usePhotoImport(onStored: (side: PhotoSide, fileId: string) => vo
     return false;
   }
 
-  async function capturePhoto(title: string): Promise<Uint8Array | null> {
+  async function capturePhoto(): Promise<Uint8Array | null> {
     if (!DocumentCamera || !(await ensureCameraAccess())) return null;
     return showSheet((resolve) => (
       <CameraSheet CameraView={DocumentCamera} title={title} onResolve={resolve} />
@@ -50,9 +49,9 @@ export function usePhotoImport(onStored: (side: PhotoSide, fileId: string) => vo
     return value.status === 'encoded' ? value.jpegBytes : null;
   }
 
-  async function requestPhoto(title: string): Promise<Uint8Array | null> {
+  async function requestPhoto(): Promise<Uint8Array | null> {
     if (!DocumentCamera) return pickPhoto();
-    if (!photoLibrary) return capturePhoto(title);
+    if (!photoLibrary) return capturePhoto();
     const getPhoto = await promptMenu({
       title,
       items: [
@@ -60,13 +59,13 @@ export function usePhotoImport(onStored: (side: PhotoSide, fileId: string) => vo
         { value: pickPhoto, label: t('photo.useLibrary'), icon: Images, color: 'purple' },
       ],
     });
-    return getPhoto && getPhoto(title);
+    return getPhoto && getPhoto();
   }
 
-  const [importPhoto] = useSessionAction(async (side: PhotoSide, title: string) => {
-    const jpegBytes = await requestPhoto(title);
-    if (jpegBytes) onStored(side, await storePhoto(session, jpegBytes));
+  const [importPhoto] = useSessionAction(async () => {
+    const jpegBytes = await requestPhoto();
+    if (jpegBytes) onStored(await storePhoto(session, jpegBytes));
   });
 
-  return { canImport: Boolean(DocumentCamera ?? photoLibrary), importPhoto };
+  return importPhoto;
 }
