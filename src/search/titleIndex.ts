@@ -31,11 +31,10 @@ export function listSearchableSummaries(lists: SummaryLists): SearchableSummary[
   return [...lists.password, ...lists.card, ...lists.document, ...lists.other, ...lists.note];
 }
 
-/** Returns each word as its parts between punctuation: "Home Wi-Fi" is [[home], [wi, fi]]. */
+/** Returns each distinct word, split at punctuation: "Home Wi-Fi" is [[home], [wi, fi]]. */
 function splitWords(text: string): string[][] {
-  return foldText(normalizeDigits(text))
-    .replace(UNSPACED_CHARACTER, ' $& ')
-    .split(/\s+/)
+  const words = foldText(normalizeDigits(text)).replace(UNSPACED_CHARACTER, ' $& ').split(/\s+/);
+  return [...new Set(words)]
     .map((word) => word.split(PUNCTUATION).filter(Boolean))
     .filter((parts) => parts.length > 0);
 }

@@ -2,14 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   createPhone,
+  fillField,
   killAndRelaunchApp,
   launchWithBook,
   leaveAndReturn,
   pressButton,
   selectTab,
   unlockBook,
+  waitUntilIdle,
 } from '../support/appDriver';
+import { BACKUP_PASSWORD, createBackupFile } from '../support/backups';
 import { buildPasswordItem } from '../support/records';
+import { createTestBook } from '../support/testBook';
 
 const BUY_LABEL = 'Unlock for €14.99';
 const THANKS_MESSAGE = 'Your book is unlimited now. Thank you.';
@@ -106,6 +110,21 @@ it('explains where to buy on a device without billing', async () => {
   await attemptFourthItem({ ...createPhone(), billing: undefined });
 
   expect(await screen.findByText(/^The purchase is made in Latchbook on/)).toBeOnTheScreen();
+});
+
+it('restores the purchase from a backup on a device without billing', async () => {
+  const device = { ...createPhone(), billing: undefined };
+  const { session } = await createTestBook({ purchased: true });
+  device.backupFiles.pickedFile = await createBackupFile(session);
+  await attemptFourthItem(device);
+
+  await pressButton('Restore purchase');
+  await pressButton('Choose a file');
+  await fillField('Backup password', BACKUP_PASSWORD);
+  await pressButton('Open backup');
+  await waitUntilIdle();
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
 });
 
 describe('Restore purchase in Me', () => {

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { TITLE_SEARCH_PREFERENCE } from '../../../src/search/titleSearchPreference';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
@@ -14,6 +15,8 @@ import { Screen } from '../../components/scaffold/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { usePreference } from '../../hooks/usePreference';
 import { useSessionAction } from '../../hooks/useSessionAction';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
 import { TitleResultRow } from './TitleResultRow';
 import { useTitleQuery } from './useTitleQuery';
 import { useTitleResults } from './useTitleResults';
@@ -22,23 +25,19 @@ function TitleResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const results = useTitleResults(query);
+  const hasQuery = query.trim() !== '';
 
-  if (query.trim() === '')
+  if (hasQuery && !results) return <LoadingState />;
+  if (!results?.length)
     return (
-      <EmptyState
-        icon={Search}
-        title={t('titleSearch.hintTitle')}
-        message={t('titleSearch.hintMessage')}
-      />
-    );
-  if (!results) return <LoadingState />;
-  if (results.length === 0)
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('titleSearch.noResultsTitle')}
-        message={t('titleSearch.noResultsMessage')}
-      />
+      // At the top, where the keyboard does not cover it.
+      <ScrollView tabIndex={0} contentContainerStyle={{ paddingTop: spacing.xxl, paddingBottom }}>
+        <EmptyState
+          icon={hasQuery ? SearchX : Search}
+          title={t(hasQuery ? 'titleSearch.noResultsTitle' : 'titleSearch.hintTitle')}
+          message={t(hasQuery ? 'titleSearch.noResultsMessage' : 'titleSearch.hintMessage')}
+        />
+      </ScrollView>
     );
   return (
     <>
@@ -81,12 +80,19 @@ export function TitleSearchScreen() {
       </Screen>
     );
   return (
-    <Screen title={t('titleSearch.title')} onBack={navigation.goBack} isScrollable={false}>
-      <SearchField
-        label={t('titleSearch.open')}
-        query={query}
-        onChange={(text) => (text === null ? navigation.goBack() : setQuery(text))}
-      />
+    <Screen
+      onBack={navigation.goBack}
+      isScrollable={false}
+      headerContent={
+        <View style={layout.fill}>
+          <SearchField
+            label={t('titleSearch.open')}
+            query={query}
+            onChange={(text) => (text === null ? navigation.goBack() : setQuery(text))}
+          />
+        </View>
+      }
+    >
       <TitleResults query={deferredQuery} />
     </Screen>
   );
