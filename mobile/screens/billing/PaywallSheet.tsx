@@ -59,7 +59,7 @@ export function PaywallSheet({ onResolve }: { onResolve: (isPurchased: boolean) 
           {t(isLimitReached ? 'paywall.limitMessage' : 'paywall.message')}
         </AppText>
       </View>
-      <RowPanel>
+      <RowPanel isInset>
         {BENEFITS.map(({ name, icon, color }) => (
           <ListRow
             key={name}
