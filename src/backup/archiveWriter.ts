@@ -1,6 +1,8 @@
+import { SessionLockedError } from '../crypto/spaceCipher';
 import type { ByteSink } from '../ports/byteStream';
 import type { Summary } from '../records/record';
 import type { Session } from '../session/session';
+import type { MediaStore } from '../storage/mediaStore';
 import { RECORD_BATCH_SIZE, writeEntry, writeJsonEntry } from './archiveEntry';
 import {
   countInventory,
@@ -42,6 +44,16 @@ export function countPlanEntries({ summaries, fileIds }: ArchivePlan): number {
   return summaries.length + fileIds.length;
 }
 
+/** One file that the disk cannot read must not prevent a backup of everything else. */
+async function readPhoto(media: MediaStore, fileId: string): Promise<Uint8Array | null> {
+  try {
+    return await media.readFile(fileId);
+  } catch (error) {
+    if (error instanceof SessionLockedError) throw error;
+    return null;
+  }
+}
+
 /**
  * Writes every entry after the manifest, and returns `plan` without what could not be read. If that
  * has fewer entries, the output does not match its manifest and must be written again from it.
@@ -69,7 +81,7 @@ export async function writeArchiveBody(
 
   const fileIds: string[] = [];
   for (const fileId of plan.fileIds) {
-    const photo = await media.readFile(fileId);
+    const photo = await readPhoto(media, fileId);
     if (!photo) continue;
     await writeJsonEntry(sink, fileId);
     await writeEntry(sink, photo);

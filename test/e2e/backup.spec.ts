@@ -5,6 +5,7 @@ import { AppDriver, expect, test } from './fixtures';
 
 const BACKUP_PASSWORD = 'paper lantern orchard';
 const NEW_PASSWORD = 'a different lock';
+const MONTH_MS = 31 * 24 * 60 * 60 * 1000;
 
 async function passPasswordGate(app: AppDriver, password = SAMPLE_PASSWORD) {
   await app.fillField('Password', password);
@@ -53,6 +54,9 @@ async function saveThroughDialog(app: AppDriver) {
 
 test('walks through backup and restore', async ({ app, page }) => {
   await app.openSampleBook();
+  await app.pressButton('Lock now');
+  await page.clock.setSystemTime(Date.now() + MONTH_MS);
+  await app.unlockBook(SAMPLE_PASSWORD);
   await captureState(app, 'Time for a backup', 'backup-reminder');
   await app.selectTab('Me');
   await app.pressButton(/^Backup and restore/);

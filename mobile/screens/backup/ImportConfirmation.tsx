@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/scaffold/Screen';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSessionSelector } from '../../state/sessionStore';
 import { CountsTable } from './CountsTable';
 import { useTimestampFormatter } from './useTimestampFormatter';
@@ -31,6 +32,7 @@ export function ImportConfirmation({ source, manifest, onResolve }: ImportConfir
   const { lists, loadStatus } = useSessionSelector((state) => state.records);
   const currentCounts = useMemo(() => countInventory(listInventory(lists)), [lists]);
   const isEmpty = loadStatus === 'loaded' && sumRecordCounts(currentCounts) === 0;
+  useKeepAwake();
 
   return (
     <Screen

@@ -1,17 +1,46 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import type { TaskProgress } from '../../../src/backup/task';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Glow } from '../../components/Glow';
+import { Logo } from '../../components/Logo';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/scaffold/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { layout } from '../../theme/layout';
-import { usePalette } from '../../theme/theme';
 import { sizes, spacing } from '../../theme/tokens';
+
+const RING = { size: 148, strokeWidth: 8 };
+
+function IndeterminateRing() {
+  const angle = useSharedValue(0);
+  useEffect(
+    () => angle.set(withRepeat(withTiming(360, { duration: 1_400, easing: Easing.linear }), -1)),
+    [angle],
+  );
+  const rotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+  return (
+    <>
+      <Animated.View style={rotation}>
+        <ProgressRing fraction={0.2} {...RING} />
+      </Animated.View>
+      <View style={[StyleSheet.absoluteFill, layout.center]}>
+        <Logo size={64} />
+      </View>
+    </>
+  );
+}
 
 interface ProgressScreenProps {
   progress: TaskProgress;
@@ -20,7 +49,6 @@ interface ProgressScreenProps {
 
 export function ProgressScreen({ progress: { stage, fraction }, onCancel }: ProgressScreenProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const title = t(`backup.stages.${stage}`);
   const percent = fraction === null ? undefined : Math.floor(fraction * 100);
   useKeepAwake();
@@ -42,15 +70,15 @@ export function ProgressScreen({ progress: { stage, fraction }, onCancel }: Prog
           style={[layout.center, styles.ring]}
         >
           <Glow opacity={0.2} style={styles.glow} />
-          <ProgressRing fraction={fraction ?? 0} size={148} strokeWidth={8}>
-            {percent === undefined ? (
-              <ActivityIndicator aria-hidden size="large" color={palette.primary} />
-            ) : (
+          {fraction === null ? (
+            <IndeterminateRing />
+          ) : (
+            <ProgressRing fraction={fraction} {...RING}>
               <AppText variant="display" maxFontSizeMultiplier={1.2}>
                 {t('backup.percent', { percent })}
               </AppText>
-            )}
-          </ProgressRing>
+            </ProgressRing>
+          )}
         </View>
         <AppText role="heading" variant="heading" align="center">
           {title}

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { TaskOptions, TaskProgress } from '../../../src/backup/task';
 
-export type Failed = { status: 'failed' };
+type Failed = { status: 'failed' };
 
 /** Runs one long task at a time. Leaving the screen, or a lock, cancels it. */
 export function useTask<Result extends { status: string }>() {

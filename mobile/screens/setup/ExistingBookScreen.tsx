@@ -6,6 +6,7 @@ import { RowPanel } from '../../components/Panel';
 import { Screen } from '../../components/scaffold/Screen';
 import { RestoreRow } from '../backup/RestoreRow';
 import { ReceiveRow } from '../transfer/ReceiveRow';
+import { TransferIllustration } from '../transfer/TransferIllustration';
 
 export function ExistingBookScreen() {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function ExistingBookScreen() {
       onBack={navigation.goBack}
       footer={<Button variant="text" label={t('existingBook.later')} onPress={navigation.goBack} />}
     >
+      <TransferIllustration />
       <RowPanel>
         <RestoreRow isAfterSetup />
         <ReceiveRow isAfterSetup />

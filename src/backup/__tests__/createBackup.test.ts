@@ -74,6 +74,13 @@ it('skips and counts a damaged record and a missing photo', async () => {
   expect(manifest.photoCount).toBe(0);
 });
 
+it('skips and counts a photo that the disk cannot read', async () => {
+  const { device, runBackup } = await createFilledBook();
+  jest.spyOn(device.files, 'readFile').mockRejectedValue(new Error('EIO'));
+
+  expect(await runBackup()).toMatchObject({ status: 'created', skippedCount: 1 });
+});
+
 it('rejects, and leaves no file, when the file does not read back as written', async () => {
   const { device, runBackup } = await createFilledBook();
   async function createFile(name) {
