@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../theme/layout';
 import { usePalette } from '../theme/theme';
@@ -13,7 +13,7 @@ interface SegmentedControlProps<Value> {
   color?: ColorName;
 }
 
-/** Scrolls horizontally when its labels do not fit, so that none is truncated. */
+/** Wraps when its labels do not fit, so that none is truncated or out of sight. */
 export function SegmentedControl<Value extends string | number>({
   segments,
   selectedValue,
@@ -22,49 +22,49 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   return (
-    <View style={[styles.frame, { backgroundColor: palette.surface, borderColor: palette.border }]}>
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {segments.map(({ value, label }) => {
-          const isSelected = value === selectedValue;
-          return (
-            <Touchable
-              key={value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(value)}
-              style={styles.target}
+    <View
+      role="tablist"
+      style={[styles.frame, { backgroundColor: palette.surface, borderColor: palette.border }]}
+    >
+      {segments.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(value)}
+            style={styles.target}
+          >
+            <View
+              style={[
+                layout.center,
+                styles.segment,
+                isSelected && { backgroundColor: applyOpacity(palette[color]) },
+              ]}
             >
-              <View
-                style={[
-                  layout.center,
-                  styles.segment,
-                  isSelected && { backgroundColor: applyOpacity(palette[color]) },
-                ]}
+              <AppText
+                variant={isSelected ? 'labelStrong' : 'label'}
+                color={isSelected ? color : 'textSecondary'}
               >
-                <AppText
-                  variant={isSelected ? 'labelStrong' : 'label'}
-                  color={isSelected ? color : 'textSecondary'}
-                >
-                  {label}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+                {label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: 1, borderRadius: radii.field, overflow: 'hidden' },
-  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  frame: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.field,
+  },
   target: { flexGrow: 1, paddingVertical: spacing.xs },
   segment: { minHeight: 36, paddingHorizontal: spacing.sm, borderRadius: 10 },
 });
