@@ -40,7 +40,12 @@ test('walks from an empty ledger to its first expense', async ({ app }) => {
 
   await expect(app.getText('Net')).toBeVisible();
   await app.captureScreen('spending-long-values');
+  await app.selectTab('Cycle');
+  await app.pressButton('Log today');
+  await app.selectTab('Medium');
+  await app.pressButton('Save');
   await app.selectTab('Insights');
+  await expect(app.getText(/^No cycle to show/)).toBeVisible();
   await expect(
     app.page.getByRole('img', { name: /^Repairs.*125,000,000\.00, 100%/ }),
   ).toBeVisible();

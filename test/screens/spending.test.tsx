@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_LABELS } from '../../src/spending/defaultLabels';
+import { listSelectableLabels } from '../../src/spending/labels';
 import {
   fillField,
   launchWithBook,
@@ -179,4 +181,23 @@ it('gives screen readers the exact value of each bar', async () => {
 
   expect(screen.getByLabelText('January 2027: €1,800.49')).toBeOnTheScreen();
   expect(screen.getByLabelText('March 2027: 28 days')).toBeOnTheScreen();
+});
+
+it('lists a long day in pages of 30', async () => {
+  await openSpending(Array(31).fill(buildTransaction()));
+  expect(screen.getAllByText('Groceries')).toHaveLength(30);
+
+  await pressButton('Show more');
+
+  expect(screen.getAllByText('Groceries')).toHaveLength(31);
+});
+
+it('expands the categories that the chart merges', async () => {
+  const categories = listSelectableLabels(DEFAULT_LABELS, 'expense');
+  await openSpending(categories.map(({ id }) => buildTransaction({ categoryId: id })));
+  await selectTab('Insights');
+
+  await pressButton('Show all categories');
+
+  expect(screen.getAllByLabelText(/10% of this month’s spending$/)).toHaveLength(10);
 });

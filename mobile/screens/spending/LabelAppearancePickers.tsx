@@ -82,5 +82,5 @@ export function IconPicker({ icon, color, onSelect }: IconPickerProps) {
 const styles = StyleSheet.create({
   grid: { rowGap: spacing.sm },
   swatch: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.pill },
-  tile: { width: 52, height: 52, borderWidth: 1, borderRadius: radii.field },
+  tile: { width: 51, height: 51, borderWidth: 1, borderRadius: radii.field },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CurrencyTotal } from '../../../src/spending/totals';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { useDefaultCurrency } from './useDefaultCurrency';
 
 /** Three amounts of this length fit side by side on a phone in the large type. */
 const MAX_LARGE_TEXT_LENGTH = 8;
+const MAX_SMALL_PHONE_WIDTH = 350;
 
 /** Income, expenses and net, with one line per currency. */
 export function MonthTotals({ totals }: { totals: CurrencyTotal[] }) {
@@ -42,6 +43,8 @@ export function MonthTotals({ totals }: { totals: CurrencyTotal[] }) {
   const hasLongText = columns.some(({ amounts }) =>
     amounts.some((text) => text.length > MAX_LARGE_TEXT_LENGTH),
   );
+  const longTextVariant =
+    useWindowDimensions().width > MAX_SMALL_PHONE_WIDTH ? 'title' : 'labelStrong';
 
   return (
     <Panel style={styles.panel}>
@@ -51,7 +54,11 @@ export function MonthTotals({ totals }: { totals: CurrencyTotal[] }) {
             {t(`spending.${name}`)}
           </AppText>
           {amounts.map((text, rowIndex) => (
-            <AppText key={rowIndex} variant={hasLongText ? 'title' : 'figure'} color={color}>
+            <AppText
+              key={rowIndex}
+              variant={hasLongText ? longTextVariant : 'figure'}
+              color={color}
+            >
               {text}
             </AppText>
           ))}

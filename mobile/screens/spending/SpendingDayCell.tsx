@@ -5,6 +5,7 @@ import { formatNumber } from '../../../src/common/numberFormat';
 import type { CurrencyTotal } from '../../../src/spending/totals';
 import { AppText } from '../../components/AppText';
 import { useLocale } from '../../hooks/useLocale';
+import { useIsWideLayout } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { applyOpacity, radii, spacing } from '../../theme/tokens';
 import { useAmountFormatter } from './useAmountFormatter';
@@ -26,11 +27,18 @@ export function SpendingDayCell({
   isSelected,
 }: SpendingDayCellProps) {
   const palette = usePalette();
+  const isWide = useIsWideLayout();
   const locale = useLocale();
   const { formatCompactNet } = useAmountFormatter();
   const total = totals.find((candidate) => candidate.currency === currency);
   return (
-    <View style={[styles.cell, isSelected && { backgroundColor: applyOpacity(palette.primary) }]}>
+    <View
+      style={[
+        styles.cell,
+        isWide && styles.wideCell,
+        isSelected && { backgroundColor: applyOpacity(palette.primary) },
+      ]}
+    >
       <AppText
         variant={isToday ? 'labelStrong' : 'label'}
         color={isToday ? 'primary' : 'text'}
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.tile,
   },
+  wideCell: { minHeight: 62, paddingVertical: spacing.md },
   amount: { letterSpacing: -0.2 },
   dot: {
     position: 'absolute',
