@@ -1,4 +1,4 @@
-import type { PhoneLink, WatchLink, WatchLinkEvent } from '../../src/ports/watch';
+import type { WatchLink, WatchLinkEvent } from '../../src/ports/watch';
 import type { WatchClientAdapters } from '../../src/watch/watchClient';
 
 /** `replyLost`: the phone handles each request, but the watch never learns that it did. */
