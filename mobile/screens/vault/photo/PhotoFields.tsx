@@ -11,6 +11,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
+import { useAdapters } from '../../../state/services';
 import { layout } from '../../../theme/layout';
 import { usePalette } from '../../../theme/theme';
 import { applyOpacity, radii, spacing } from '../../../theme/tokens';
