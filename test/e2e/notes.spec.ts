@@ -152,6 +152,19 @@ test('keeps the day of an entry when the time zone changes', async ({ app, page,
   await expect(row).toHaveText(rowText);
 });
 
+test('saves the open entry when another is chosen in the wide layout', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1194, height: 834 });
+  await app.openSampleBook();
+  await app.pressButton(/Seedlings/);
+  await app.pressButton('Edit');
+  await app.fillField('Entry', 'All twelve are up.');
+
+  await app.pressButton(/What I did not say/);
+
+  await expect(app.getText('This entry is locked')).toBeVisible();
+  await expect(page.getByRole('button', { name: /All twelve are up/ })).toBeVisible();
+});
+
 test('offers writing help', async ({ app }) => {
   await app.openSampleBook();
   await app.selectDevChoice('Writing help result', 'pending');

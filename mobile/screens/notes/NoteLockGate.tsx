@@ -13,7 +13,7 @@ import { Screen } from '../../components/scaffold/Screen';
 import { useBiometricStatus } from '../../hooks/useBiometricStatus';
 import { useSession } from '../../state/services';
 import { layout } from '../../theme/layout';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 /**
  * Renders a locked note only after the password or biometrics. The answer is component state, so
@@ -39,7 +39,7 @@ export function NoteLockGate({ isLocked, children }: PropsWithChildren<{ isLocke
 
   if (isOpen) return children;
   return (
-    <Screen onBack={navigation.goBack} maxWidth={sizes.formColumn}>
+    <Screen onBack={navigation.goBack}>
       <View style={[layout.center, layout.stack, styles.heading]}>
         <IconTile icon={Lock} isLarge />
         <AppText role="heading" variant="heading" align="center">

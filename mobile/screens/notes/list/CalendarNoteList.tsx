@@ -34,6 +34,7 @@ export function CalendarNoteList({ notes, view: { month, selectedDay } }: Calend
   function getCell(day: CalendarDay): CalendarCell {
     const writingDay = writingDays.get(day);
     if (!writingDay) {
+      // A selected day is empty once its notes are deleted or filtered out, and + still adds to it.
       const emptyVariant = day === selectedDay ? 'dashed' : 'plain';
       return {
         content: <DayCircle day={day} variant={day === today ? 'outlined' : emptyVariant} />,

@@ -88,6 +88,7 @@ export function NoteList({
       }
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState && (isLoading ? <LoadingState /> : emptyState)}
+      // In a browser, keyboardDismissMode would also blur the search field at scrollToTop.
       onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );

@@ -1,8 +1,7 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { parseSpans } from '../../../../src/notes/markdown/emphasis';
 import { AppText, type AppTextProps } from '../../../components/AppText';
-import { layout } from '../../../theme/layout';
 import { fontFamilies } from '../../../theme/tokens';
 
 interface MarkdownTextProps extends Pick<AppTextProps, 'color' | 'role' | 'style'> {
@@ -25,7 +24,7 @@ export function MarkdownText({
   ...textProps
 }: MarkdownTextProps) {
   return (
-    <AppText variant="noteBody" style={[layout.fill, style]} {...textProps}>
+    <AppText variant="noteBody" style={[styles.text, style]} {...textProps}>
       {parseSpans(content).map((span, index) => (
         <Text
           key={index}
@@ -37,3 +36,8 @@ export function MarkdownText({
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  // A line takes the direction of its own script, whatever the app's language.
+  text: { flex: 1, textAlign: 'auto', writingDirection: 'auto' },
+});
