@@ -7,7 +7,7 @@ import { type LimitReached, putRecordContent, type SaveResult } from '../storage
 import { findCycleDay, findGapDates } from './cycleDays';
 
 type SaveCycleDayResult =
-  | { status: 'saved'; gapDates: CalendarDay[] }
+  | { status: 'saved'; hasReplacedEntry: boolean; gapDates: CalendarDay[] }
   | { status: 'futureDate' | 'missing' | 'damaged' }
   | LimitReached;
 
@@ -29,14 +29,15 @@ export function saveCycleDay(
     if (!existingEntry && content.date > toCalendarDay(new Date(transaction.timestamp)))
       return { status: 'futureDate' };
 
-    if (existingEntry && existingEntry.id !== recordId) {
+    const hasReplacedEntry = existingEntry !== undefined && existingEntry.id !== recordId;
+    if (hasReplacedEntry) {
       const result = await markRecordDeleted(transaction, existingEntry.id);
       if (result.status !== 'saved') return result;
     }
     await putRecordContent(transaction, recordId, content);
     transaction.deleteDraft(draftKey);
     const gapDates = isPeriodDay(content) ? findGapDates(cycleDays, content.date) : [];
-    return { status: 'saved', gapDates };
+    return { status: 'saved', hasReplacedEntry, gapDates };
   });
 }
 

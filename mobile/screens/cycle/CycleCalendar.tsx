@@ -71,12 +71,14 @@ export function CycleCalendar({
     const mark = getMark(day);
     const isToday = day === today;
     return {
-      content: (
+      content: mark ? (
         <DayCircle
           day={day}
+          {...MARK_APPEARANCES[mark]}
           ringColor={isToday ? 'primary' : undefined}
-          {...(mark && MARK_APPEARANCES[mark])}
         />
+      ) : (
+        <DayCircle day={day} variant={isToday ? 'outlined' : 'plain'} />
       ),
       description: joinPhrases([isToday && t('common.today'), mark && t(`cycle.${mark}`)]),
     };

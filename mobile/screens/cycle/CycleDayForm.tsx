@@ -16,11 +16,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useRecycleBinActions } from '../../hooks/useRecycleBinActions';
+import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
 import { useSession } from '../../state/services';
 import { useToasts } from '../../state/toasts';
 import { layout } from '../../theme/layout';
 import { sizes } from '../../theme/tokens';
-import { useShortDateFormatter } from '../records/useShortDateFormatter';
 import { SymptomPicker } from './SymptomPicker';
 import { useGapFillOffer } from './useGapFillOffer';
 
@@ -30,6 +30,11 @@ interface CycleDayFormProps {
   date: CalendarDay;
   entry?: RecordOf<'cycleDay'>;
   onClose: () => void;
+}
+
+/** Each day has its own draft. */
+export function getCycleFormName(date: CalendarDay): string {
+  return `cycleDay/${date}`;
 }
 
 export function CycleDayForm({ date, entry, onClose }: CycleDayFormProps) {
@@ -46,17 +51,20 @@ export function CycleDayForm({ date, entry, onClose }: CycleDayFormProps) {
     draftKey: string,
   ) {
     const result = await saveCycleDay(records, recordId, content, draftKey);
-    if (result.status === 'futureDate')
-      showToast({ message: t('cycle.futureDate'), tone: 'error' });
-    if (result.status === 'damaged')
-      showToast({ message: t('errors.damagedTitle'), tone: 'error' });
-    if (result.status === 'saved' && result.gapDates.length > 0)
-      offerGapFill(result.gapDates, content.flow);
+    if (result.status === 'saved') {
+      if (result.hasReplacedEntry) showToast({ message: t('cycle.replaced') });
+      if (result.gapDates.length > 0) offerGapFill(result.gapDates, content.flow);
+    } else if (result.status !== 'limitReached') {
+      const message = t(
+        result.status === 'futureDate' ? 'cycle.futureDate' : 'errors.damagedTitle',
+      );
+      showToast({ message, tone: 'error' });
+    }
     return result;
   }
 
   const { form, saveForm, requestClose, closeForm } = useDraftForm({
-    formName: `cycleDay/${date}`,
+    formName: getCycleFormName(date),
     recordId: entry?.id,
     initialValues: entry ?? createCycleDay(date),
     schema: formSchema,

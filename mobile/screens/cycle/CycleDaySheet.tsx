@@ -1,10 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CalendarDay } from '../../../src/common/calendarDay';
+import { findCycleDay } from '../../../src/cycle/cycleDays';
 import { AppText } from '../../components/AppText';
 import { Sheet } from '../../components/sheet/Sheet';
+import { getDraftKey } from '../../hooks/useDraftForm';
 import { useRecord } from '../../hooks/useRecord';
-import { CycleDayForm } from './CycleDayForm';
-import { useEditedCycleDay } from './useOpenCycleDay';
+import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
+import { useSession } from '../../state/services';
+import { CycleDayForm, getCycleFormName } from './CycleDayForm';
+import { useEditedCycleDate } from './useOpenCycleDay';
 
 function ExistingEntrySheet({ recordId, onClose }: { recordId: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -19,15 +25,22 @@ function ExistingEntrySheet({ recordId, onClose }: { recordId: string; onClose: 
   );
 }
 
+function DaySheet({ date, onClose }: { date: CalendarDay; onClose: () => void }) {
+  const { drafts } = useSession();
+  const cycleDays = useSummaries('cycleDay');
+  // Chosen once, and a draft takes precedence, so that an Undo onto `date` replaces no typed text.
+  const [recordId] = useState(() => {
+    const newEntryDraft = drafts.getDraft(getDraftKey(getCycleFormName(date), undefined));
+    return newEntryDraft ? undefined : findCycleDay(cycleDays, date)?.id;
+  });
+  if (recordId === undefined) return <CycleDayForm date={date} onClose={onClose} />;
+  return <ExistingEntrySheet recordId={recordId} onClose={onClose} />;
+}
+
 /** Shows the day that `useOpenCycleDay` opened. */
 export function CycleDaySheet() {
-  const [editedDay, setEditedDay] = useEditedCycleDay();
-  if (!editedDay) return null;
-  const { date, recordId } = editedDay;
-  const closeSheet = () => setEditedDay(null);
-  return recordId === null ? (
-    <CycleDayForm key={date} date={date} onClose={closeSheet} />
-  ) : (
-    <ExistingEntrySheet key={recordId} recordId={recordId} onClose={closeSheet} />
-  );
+  const [date, setDate] = useEditedCycleDate();
+  const isLoaded = useLoadStatus() === 'loaded';
+  if (date === null || !isLoaded) return null;
+  return <DaySheet key={date} date={date} onClose={() => setDate(null)} />;
 }

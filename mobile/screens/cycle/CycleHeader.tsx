@@ -1,6 +1,6 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CYCLE_LENGTH_DAYS, MIN_CYCLE_LENGTH_DAYS } from '../../../src/cycle/cycleEstimate';
 import type { CycleOverview } from '../../../src/cycle/cycleOverview';
@@ -9,10 +9,13 @@ import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { ProgressRing } from '../../components/ProgressRing';
 import { useLocale } from '../../hooks/useLocale';
+import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
 import { useToday } from '../../hooks/useToday';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
-import { useShortDateFormatter } from '../records/useShortDateFormatter';
+
+/** With less room than this, at the user's text size, the text wraps below the ring. */
+const MIN_TEXT_WIDTH = 120;
 
 function CycleRing({ overview: { estimate, cycleDayNumber } }: { overview: CycleOverview }) {
   const { t } = useTranslation();
@@ -61,6 +64,8 @@ export function CycleHeader({ overview }: { overview: CycleOverview }) {
   const { t } = useTranslation();
   const formatShortDate = useShortDateFormatter();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const textColumnStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale };
   const { estimate } = overview;
   const hasEstimatePassed = estimate.status === 'estimated' && estimate.nextStartDate < today;
   return (
@@ -69,7 +74,7 @@ export function CycleHeader({ overview }: { overview: CycleOverview }) {
         <View style={styles.row}>
           <CycleRing overview={overview} />
           {estimate.status === 'estimated' ? (
-            <View style={[layout.fill, layout.stack]}>
+            <View style={[textColumnStyle, layout.stack]}>
               <Figure
                 label={t(hasEstimatePassed ? 'cycle.passedEstimate' : 'cycle.nextEstimate')}
                 value={formatShortDate(estimate.nextStartDate, 'dayMonth')}
@@ -80,7 +85,7 @@ export function CycleHeader({ overview }: { overview: CycleOverview }) {
               />
             </View>
           ) : (
-            <View style={[layout.fill, styles.figure]}>
+            <View style={[textColumnStyle, styles.figure]}>
               <AppText variant="title">{t(`cycle.${estimate.status}.title`)}</AppText>
               <AppText variant="detail" color="textSecondary">
                 {t(`cycle.${estimate.status}.message`, {
@@ -105,7 +110,7 @@ export function CycleHeader({ overview }: { overview: CycleOverview }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 22 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 22 },
   dayNumber: { fontSize: 30, lineHeight: 34 },
   figure: { gap: 2 },
   disclaimer: { paddingHorizontal: spacing.xs },

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarMonth } from '../../../src/common/calendarDay';
 import { type CycleDaySummary, findCycleDay } from '../../../src/cycle/cycleDays';
-import { isPeriodDay } from '../../../src/records/cycleDay';
 import { sliceByMonth } from '../../../src/records/summaryList';
 import { RowPanel } from '../../components/Panel';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -32,7 +31,6 @@ export function LoggedDays({ month, cycleDays }: LoggedDaysProps) {
       <DatedRow
         key={entry.id}
         date={entry.date}
-        color={isPeriodDay(entry) ? 'rose' : 'purple'}
         {...describeCycleDay(entry)}
         onPress={() => openCycleDay(entry.date)}
       />

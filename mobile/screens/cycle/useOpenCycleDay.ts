@@ -9,11 +9,8 @@ import { createViewStateHook } from '../../hooks/viewState';
 import { useSession } from '../../state/services';
 import { useToasts } from '../../state/toasts';
 
-/** What `CycleDaySheet` shows, or null while it is closed. `recordId` is null for a new entry. */
-export const useEditedCycleDay = createViewStateHook<{
-  date: CalendarDay;
-  recordId: string | null;
-} | null>('cycle.editedDay', null);
+/** The day that `CycleDaySheet` shows, or null while it is closed. */
+export const useEditedCycleDate = createViewStateHook<CalendarDay | null>('cycle.editedDate', null);
 
 /** Opens the sheet of a day, by default today. The Records tab renders it. */
 export function useOpenCycleDay(): (date?: CalendarDay) => void {
@@ -22,13 +19,13 @@ export function useOpenCycleDay(): (date?: CalendarDay) => void {
   const { showToast } = useToasts();
   const { ensureItemAllowed } = useFreeLimit();
   const today = useToday();
-  const [, setEditedDay] = useEditedCycleDay();
+  const [, setEditedDate] = useEditedCycleDate();
 
   const [openCycleDay] = useSessionAction(async (date: CalendarDay = today) => {
     const entry = findCycleDay((await records.waitUntilLoaded()).cycleDay, date);
-    if (entry) setEditedDay({ date, recordId: entry.id });
+    if (entry) setEditedDate(date);
     else if (date > today) showToast({ message: t('cycle.futureDate'), tone: 'error' });
-    else if (await ensureItemAllowed()) setEditedDay({ date, recordId: null });
+    else if (await ensureItemAllowed()) setEditedDate(date);
   });
   return openCycleDay;
 }

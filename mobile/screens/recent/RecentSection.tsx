@@ -15,12 +15,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useDetailNavigation } from '../../hooks/useDetailNavigation';
+import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
 import { useToday } from '../../hooks/useToday';
 import { useSessionSelector } from '../../state/sessionStore';
 import { useOpenCycleDay } from '../cycle/useOpenCycleDay';
 import { useCreateMenu } from '../me/useCreateMenu';
 import { GroupedList } from '../records/GroupedList';
-import { useShortDateFormatter } from '../records/useShortDateFormatter';
 import { useSummaryDescriber } from '../records/useSummaryDescriber';
 
 /** `NoteDetail` enforces a note's own lock and its Time Capsule. */
@@ -60,7 +60,7 @@ export function RecentSection() {
       <ListRow
         aria-label={joinPhrases([title, typeName, amountText, subtitle])}
         title={title}
-        subtitle={subtitle}
+        subtitle={subtitle || (title === typeName ? undefined : typeName)}
         maxLineCount={1}
         leading={<IconTile icon={icon} color={color} />}
         trailing={

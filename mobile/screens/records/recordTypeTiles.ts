@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Asterisk from 'lucide-react-native/icons/asterisk';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Feather from 'lucide-react-native/icons/feather';
@@ -6,7 +7,6 @@ import Folder from 'lucide-react-native/icons/folder';
 import Heart from 'lucide-react-native/icons/heart';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Shapes from 'lucide-react-native/icons/shapes';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { RecordType } from '../../../src/records/record';
@@ -19,7 +19,7 @@ export const RECORD_TYPE_TILES = {
   password: { icon: KeyRound, color: 'warning' },
   card: { icon: CreditCard, color: 'primary' },
   document: { icon: IdCard, color: 'success' },
-  other: { icon: Shapes, color: 'warning' },
+  other: { icon: Asterisk, color: 'purple' },
   cycleDay: { icon: Droplet, color: 'rose' },
   intimacy: { icon: Heart, color: 'purple' },
   transaction: { icon: Wallet, color: 'success' },

@@ -64,7 +64,10 @@ export function useSummaryDescriber(): (summary: Summary) => SummaryDescription 
       case 'intimacy':
         return { ...describeItem('intimacy', summary.kind), subtitle: summary.location };
       case 'transaction':
-        return { ...describeItem('transaction'), ...describeTransaction(summary) };
+        return {
+          ...describeTransaction(summary),
+          typeName: t(`transaction.direction.${summary.direction}`),
+        };
       default: {
         // The app never moves the other types to the recycle bin, but their schemas allow it.
         const typeName = t('recordTypes.generic');

@@ -13,12 +13,12 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useRecycleBinActions } from '../../hooks/useRecycleBinActions';
 import { useSessionAction } from '../../hooks/useSessionAction';
+import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
 import { usePrompts } from '../../state/prompts';
 import { useAdapters } from '../../state/services';
 import { useToasts } from '../../state/toasts';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
-import { useShortDateFormatter } from '../records/useShortDateFormatter';
 import type { SummaryDescription } from '../records/useSummaryDescriber';
 import { useDeleteForever } from './useDeleteForever';
 
@@ -39,10 +39,7 @@ export function DeletedItemRow({ summary, description }: DeletedItemRowProps) {
   const formatShortDate = useShortDateFormatter();
 
   const { icon, color, typeName, title, amountText } = description;
-  const details = joinPhrases([
-    isTimelineType(summary.type) && formatShortDate(summary.date, 'dayMonth'),
-    amountText,
-  ]);
+  const dateText = isTimelineType(summary.type) && formatShortDate(summary.date, 'dayMonth');
   const deletionDate = toCalendarDay(getDeletionTimeMs(summary));
   const remainingDays = countRemainingDays(summary, clock.getTimeMs());
 
@@ -53,7 +50,7 @@ export function DeletedItemRow({ summary, description }: DeletedItemRowProps) {
   const [chooseAction] = useSessionAction(async () => {
     const action = await promptDecision({
       title: typeName,
-      message: joinPhrases([title, details]),
+      message: joinPhrases([title, amountText, dateText]),
       actions: [
         { value: 'restore', label: t('recycleBin.restore') },
         { value: 'delete', label: t('recycleBin.deleteForever'), variant: 'danger' },
@@ -70,9 +67,12 @@ export function DeletedItemRow({ summary, description }: DeletedItemRowProps) {
       leading={<IconTile icon={icon} color={color} />}
       footer={
         <>
-          <AppText variant="detail" color="textSecondary">
-            {joinPhrases([typeName, details])}
-          </AppText>
+          <View style={layout.wrap}>
+            <AppText variant="detail" color="textSecondary">
+              {joinPhrases([typeName, dateText])}
+            </AppText>
+            {amountText ? <AppText variant="label">{amountText}</AppText> : null}
+          </View>
           <View style={[layout.wrap, styles.dates]}>
             <AppText variant="caption" color="textSecondary">
               {t('recycleBin.deletedOn', { date: formatShortDate(deletionDate, 'dayMonth') })}

@@ -1,6 +1,6 @@
-import type { CalendarDay } from '../../../src/common/calendarDay';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useToday } from '../../hooks/useToday';
+import type { CalendarDay } from '../../src/common/calendarDay';
+import { useDateFormatter } from './useDateFormatter';
+import { useToday } from './useToday';
 
 /** Formats a day, with its year only when that is not the current one. */
 export function useShortDateFormatter(): (
