@@ -31,6 +31,7 @@ function ChangePasswordForm() {
       footer={
         <Button
           label={t('common.save')}
+          shortcut="save"
           isLoading={passwordForm.isPending}
           onPress={passwordForm.submitForm}
         />

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { verifyPassword } from '../../../src/session/passwordAttempt';
 import { getPendingRecoveryWords } from '../../../src/session/recovery';
-import { PasswordAttemptForm } from '../../components/form/PasswordAttemptForm';
+import { VerifyPasswordForm } from '../../components/form/VerifyPasswordForm';
 import { Screen } from '../../components/scaffold/Screen';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSession } from '../../state/services';
@@ -29,12 +28,6 @@ export function RecoveryCodeFlow({ renderProgress, onBack, onConfirmed }: Recove
   );
   useKeepAwake();
 
-  async function checkPassword(password: string) {
-    const result = await verifyPassword(session, password);
-    if (result.status === 'verified') setWords(getPendingRecoveryWords(session));
-    return result;
-  }
-
   if (!words) {
     return (
       <Screen
@@ -44,7 +37,7 @@ export function RecoveryCodeFlow({ renderProgress, onBack, onConfirmed }: Recove
         onBack={onBack}
         headerContent={renderProgress?.(step)}
       >
-        <PasswordAttemptForm submitLabel={t('common.continue')} checkPassword={checkPassword} />
+        <VerifyPasswordForm onVerified={() => setWords(getPendingRecoveryWords(session))} />
       </Screen>
     );
   }
