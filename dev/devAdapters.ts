@@ -1,40 +1,21 @@
-import { get, set } from 'idb-keyval';
-
 import { createBrowserAdapters } from '../desktop/adapters/browserAdapters';
 import { phoneLifecycle } from '../mobile/adapters/lifecycle';
 import type { Adapters } from '../mobile/state/adapters';
 import type { Clipboard } from '../src/ports/clipboard';
 import type { Lifecycle, LifecycleEvent } from '../src/ports/lifecycle';
+import {
+  createDevBilling,
+  createDevBiometrics,
+  createDevCamera,
+  createDevPermissions,
+  createDevTextModel,
+} from './devFakes';
 import type { DevMenu } from './devMenu';
-import { BIOMETRIC_OUTCOMES, FakeBiometrics } from './fakes/fakeBiometrics';
-import { FakePermissions, PERMISSION_OUTCOMES } from './fakes/fakePermissions';
-import { createDevNotesAdapters } from './features/notes';
-import { createDevVaultAdapters } from './features/vault';
-import { createDevSettingsAdapters } from './features/settings';
-import { createDevBackupAdapters } from './features/backup';
-import { createDevWatchAdapters } from './features/watch';
-
-function createDevBiometrics(menu: DevMenu, deviceName: string): FakeBiometrics {
-  const biometrics = new FakeBiometrics({
-    readKey: () => get(`${deviceName}/biometricKey`),
-    writeKey: (key) => set(`${deviceName}/biometricKey`, key),
-  });
-  menu.addChoice(
-    'Face unlock result',
-    BIOMETRIC_OUTCOMES,
-    (outcome) => (biometrics.outcome = outcome),
-  );
-  return biometrics;
-}
-
-function createDevPermissions(menu: DevMenu): FakePermissions {
-  const permissions = new FakePermissions();
-  menu.addChoice('Permission result', PERMISSION_OUTCOMES, (outcome) => {
-    permissions.outcome = outcome;
-    permissions.grantedNames.clear();
-  });
-  return permissions;
-}
+import { FakeNotifications } from './fakes/fakeNotifications';
+import { createFakeQrScanner } from './fakes/FakeQrScanner';
+import { createDevWidgets } from './watch/devWidgets';
+import { createDevWatchLink } from './watch/WatchSimulator';
+import { createWindowTransport } from './windowTransport';
 
 function addBackgroundAction(lifecycle: Lifecycle, menu: DevMenu): Lifecycle {
   const listeners = new Set<(event: LifecycleEvent) => void>();
@@ -81,10 +62,13 @@ export function createDevAdapters(menu: DevMenu, deviceName: string): Adapters {
     clipboard: addWriteFailureChoice(adapters.clipboard, menu),
     biometrics: createDevBiometrics(menu, deviceName),
     permissions: createDevPermissions(menu),
-    ...createDevNotesAdapters(menu, adapters),
-    ...createDevVaultAdapters(menu, adapters),
-    ...createDevSettingsAdapters(menu, adapters),
-    ...createDevBackupAdapters(menu, adapters),
-    ...createDevWatchAdapters(menu, adapters),
+    billing: createDevBilling(menu),
+    DocumentCamera: createDevCamera(menu),
+    notifications: new FakeNotifications(),
+    QrScanner: createFakeQrScanner(menu),
+    textModel: createDevTextModel(menu),
+    transport: createWindowTransport(menu),
+    watchLink: createDevWatchLink(menu),
+    widgets: createDevWidgets(menu),
   };
 }

@@ -1,39 +1,35 @@
+import { FakeBilling } from '../../dev/fakes/fakeBilling';
 import { FakeBiometrics } from '../../dev/fakes/fakeBiometrics';
+import { createFakeCamera, type FakeCameraOptions } from '../../dev/fakes/fakeCamera';
+import { FakeNotifications } from '../../dev/fakes/fakeNotifications';
 import { FakePermissions } from '../../dev/fakes/fakePermissions';
+import { FakeTextModel } from '../../dev/fakes/fakeTextModel';
+import { FakeTransport } from '../../dev/fakes/fakeTransport';
+import { FakeWatchConnection } from '../../dev/fakes/fakeWatchConnection';
+import { FakeWidgets } from '../../dev/fakes/fakeWidgets';
 import { CHEAP_KDF_PARAMETERS, createNodeCrypto } from '../adapters/nodeCrypto';
 import { TestDisk } from '../adapters/testDisk';
+import { FakeBackupFiles } from '../fakes/fakeBackupFiles';
 import { FakeClipboard } from '../fakes/fakeClipboard';
 import { FakeClock } from '../fakes/fakeClock';
 import { FakeLifecycle, type PhonePlatform } from '../fakes/fakeLifecycle';
+import { FakePhotoLibrary, TEST_JPEG_BYTES } from '../fakes/fakePhotoLibrary';
+import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import { registerCleanup } from './cleanup';
-import { createTestNotesAdapters } from './features/notes';
-import { createTestVaultAdapters } from './features/vault';
-import { createTestSettingsAdapters } from './features/settings';
-import { createTestBackupAdapters } from './features/backup';
-import { createTestWatchAdapters } from './features/watch';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
 /** The adapters of a fresh install: real encryption, SQLite and files, and fakes of the OS. */
 export function createTestDevice(platform: PhonePlatform = 'android') {
-  const device = createCoreTestDevice(platform);
-  return {
-    ...device,
-    ...createTestNotesAdapters(device),
-    ...createTestVaultAdapters(device),
-    ...createTestSettingsAdapters(device),
-    ...createTestBackupAdapters(device),
-    ...createTestWatchAdapters(device),
-  };
-}
-
-export type CoreTestDevice = ReturnType<typeof createCoreTestDevice>;
-
-function createCoreTestDevice(platform: PhonePlatform) {
   const disk = new TestDisk();
   const clock = new FakeClock();
   const lifecycle = new FakeLifecycle(platform, clock);
   const flags = new Map<string, string>();
+  const camera: FakeCameraOptions = {
+    outcome: 'success',
+    getJpegBytes: async () => TEST_JPEG_BYTES,
+  };
+  const watchConnection = new FakeWatchConnection();
   registerCleanup(() => disk.deleteAllFiles());
 
   return {
@@ -47,6 +43,18 @@ function createCoreTestDevice(platform: PhonePlatform) {
     clipboard: new FakeClipboard(clock, lifecycle),
     biometrics: new FakeBiometrics(),
     permissions: new FakePermissions(),
+    backupFiles: new FakeBackupFiles(disk.rootDirectory),
+    transport: new FakeTransport(),
+    QrScanner: FakeQrScanner,
+    textModel: new FakeTextModel(clock),
+    camera,
+    DocumentCamera: createFakeCamera(camera),
+    notifications: new FakeNotifications(),
+    photoLibrary: new FakePhotoLibrary(lifecycle),
+    watchConnection,
+    watchLink: watchConnection.watchLink,
+    widgets: new FakeWidgets(lifecycle.platform === 'ios' ? 'lockScreen' : 'quickSettings'),
+    billing: new FakeBilling(),
     deviceLocale: {
       languageTags: ['en-GB'],
       regionCode: 'IE',

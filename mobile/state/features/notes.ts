@@ -1,5 +1,0 @@
-import type { TextModel } from '../../../src/ports/textModel';
-
-export interface NotesAdapters {
-  textModel?: TextModel;
-}

@@ -1,5 +1,0 @@
-import type { Billing } from '../../../src/ports/billing';
-
-export interface SettingsAdapters {
-  billing?: Billing;
-}
