@@ -13,7 +13,7 @@ import type { ReportProgress } from './task';
 const preferencesSchema = z.record(z.string(), z.unknown());
 
 /** Receives validated entries. They are complete only once `readBody` has resolved. */
-export interface ArchiveVisitor {
+interface ArchiveVisitor {
   onPreferences?: (values: PreferenceValues) => unknown;
   onRecords?: (records: StoredRecord[]) => unknown;
   onPhoto?: (fileId: string, bytes: Uint8Array) => unknown;

@@ -1,6 +1,6 @@
 import type { Session } from '../session/session';
 
-export type TaskStage =
+type TaskStage =
   | 'writing'
   | 'verifying'
   | 'importing'

@@ -35,7 +35,7 @@ class Entry {
   }
 }
 
-export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w' };
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa' };
 
 class FileHandle {
   offset = 0;
@@ -69,7 +69,13 @@ export class File extends Entry {
   }
 
   open(mode = FileMode.ReadWrite) {
-    return new FileHandle(fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+'));
+    const handle = new FileHandle(fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+'));
+    if (mode === FileMode.Append) handle.offset = this.size;
+    return handle;
+  }
+
+  async copy(directory: Directory) {
+    fs.copyFileSync(this.path, join(directory.path, this.name), fs.constants.COPYFILE_EXCL);
   }
 
   create({ overwrite = false } = {}) {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryFile } from '../fakes/fakeBackupFiles';
 import {
+  createPhone,
   enterNewPassword,
   fillField,
   getRenderedStrings,
@@ -15,11 +16,14 @@ import {
 import { BACKUP_PASSWORD, createBackupBytes } from '../support/backups';
 import { addRecords, buildNote, buildPasswordItem } from '../support/records';
 import { createTestBook, TEST_PASSWORD } from '../support/testBook';
+import { buildCard } from '../support/vaultRecords';
 
 const MONTH_MS = 31 * 24 * 60 * 60 * 1000;
 
 async function openBackupAction(name) {
-  const { device } = await launchWithBook([buildNote()]);
+  const device = createPhone();
+  device.permissions.grantedNames.add('notifications');
+  await launchWithBook([buildNote(), buildCard()], { device });
   await selectTab('Me');
   await pressButton(/^Backup and restore/);
   await pressButton(name);
@@ -40,7 +44,7 @@ async function openBackupFile({
   freeByteCount = Infinity,
 }) {
   const { session } = await createTestBook();
-  await addRecords(session, [buildPasswordItem(), buildPasswordItem()]);
+  await addRecords(session, [buildPasswordItem(), buildCard({ expiryMonth: '2028-06' })]);
   const bytes = await createBackupBytes(session);
   bytes[11] = version;
   const device = await openBackupAction(/^Restore a backup/);
@@ -48,6 +52,7 @@ async function openBackupFile({
   await pressButton('Choose a file');
   await fillField('Backup password', password);
   await pressButton('Open backup');
+  return device;
 }
 
 it('shows a saved backup in Me, and deletes the temporary file', async () => {
@@ -88,6 +93,19 @@ it("shows both books' counts before replacing one", async () => {
   expect(await screen.findByText('Replace your book?')).toBeOnTheScreen();
   expect(screen.getByLabelText('Diary entries, Here now: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Vault items, Backup: 2')).toBeOnTheScreen();
+});
+
+it("replaces the old book's card reminders with those of the restored book", async () => {
+  const { notifications } = await openBackupFile({});
+
+  await pressButton('Replace my book');
+
+  await screen.findByText('Your book is here');
+  await waitFor(() =>
+    expect([...notifications.scheduled.values()]).toMatchObject([
+      { fireAt: new Date(2028, 4, 25, 9) },
+    ]),
+  );
 });
 
 it.each([

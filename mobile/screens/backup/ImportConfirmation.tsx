@@ -29,9 +29,10 @@ interface ImportConfirmationProps {
 export function ImportConfirmation({ source, manifest, onResolve }: ImportConfirmationProps) {
   const { t } = useTranslation();
   const formatTimestamp = useTimestampFormatter();
-  const { lists, loadStatus } = useSessionSelector((state) => state.records);
+  const { lists, loadStatus, damagedRecordCount } = useSessionSelector((state) => state.records);
   const currentCounts = useMemo(() => countInventory(listInventory(lists)), [lists]);
-  const isEmpty = loadStatus === 'loaded' && sumRecordCounts(currentCounts) === 0;
+  const isEmpty =
+    loadStatus === 'loaded' && sumRecordCounts(currentCounts) + damagedRecordCount === 0;
   useKeepAwake();
 
   return (
