@@ -38,6 +38,7 @@ function DecoyPasswordForm() {
       footer={
         <Button
           label={t('common.save')}
+          shortcut="save"
           isLoading={passwordForm.isPending}
           onPress={passwordForm.submitForm}
         />
