@@ -19,7 +19,8 @@ export function createStoragePersistence(): StoragePersistence {
     installPrompt = event as InstallPromptEvent;
     canPromptInstall.setValue(true);
   });
-  addEventListener('appinstalled', () => void requestPersistence());
+  // Chromium grants the request once the installed app has opened in its own window, not before.
+  matchMedia('(display-mode: standalone)').addEventListener('change', () => void requestPersistence());
   void requestPersistence();
 
   return {

@@ -1,0 +1,1 @@
+export { buildDesktop as default } from '../../scripts/desktop/buildDesktop';

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+import previewConfig from '../../playwright.config';
+
+// Each test serves the production build itself, so that it can stop the server.
+export default defineConfig({
+  ...previewConfig,
+  testDir: '.',
+  globalSetup: './globalSetup.ts',
+  webServer: undefined,
+  projects: [{ name: 'desktop' }],
+});
