@@ -20,7 +20,10 @@ export function createStoragePersistence(): StoragePersistence {
     canPromptInstall.setValue(true);
   });
   // Chromium grants the request once the installed app has opened in its own window, not before.
-  matchMedia('(display-mode: standalone)').addEventListener('change', () => void requestPersistence());
+  matchMedia('(display-mode: standalone)').addEventListener(
+    'change',
+    () => void requestPersistence(),
+  );
   void requestPersistence();
 
   return {

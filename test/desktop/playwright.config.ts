@@ -8,5 +8,7 @@ export default defineConfig({
   testDir: '.',
   globalSetup: './globalSetup.ts',
   webServer: undefined,
-  projects: [{ name: 'desktop' }],
+  projects: [
+    { name: 'desktop', use: { colorScheme: 'dark', viewport: { width: 1280, height: 800 } } },
+  ],
 });
