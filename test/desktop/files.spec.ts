@@ -38,7 +38,7 @@ test("restores a backup made with the phone's AES-GCM adapter", async ({ app, pa
   await app.pressButton(/From the phone/);
   await expect(app.getText('Café, 海, 🌊').last()).toBeVisible();
   await app.selectTab('Vault');
-  await app.selectTab('IDs');
+  await app.selectTab('Documents');
   await app.pressButton(/^My passport/);
   await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 1024);
   await app.captureScreen('desktop-restored');

@@ -28,6 +28,7 @@ test('guards a copy and a cut from a revealed password', async ({ app, page }) =
   const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
   await page.clock.install();
   await installWithBook(app);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.selectTab('Vault');
   await app.pressButton('New password');
   await app.pressButton('Show password');

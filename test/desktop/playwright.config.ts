@@ -8,6 +8,8 @@ export default defineConfig({
   testDir: '.',
   globalSetup: './globalSetup.ts',
   webServer: undefined,
+  // Granting any permission makes Chromium deny the others, persistent storage among them.
+  use: { ...previewConfig.use, permissions: undefined },
   projects: [
     { name: 'desktop', use: { colorScheme: 'dark', viewport: { width: 1280, height: 800 } } },
   ],

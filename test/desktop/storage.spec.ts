@@ -12,15 +12,15 @@ declare const database: Database;
 const ADAPTER_SCRIPT = buildSync({
   entryPoints: ['desktop/adapters/storage.ts'],
   bundle: true,
-  globalName: 'globalThis.adapter',
+  globalName: 'adapter',
   write: false,
 }).outputFiles[0].text;
 
 /** Runs the storage adapter, on the built worker, in a page of the origin that has no app. */
 async function openStorage(page: Page) {
   await page.goto('/manifest.json');
-  await page.evaluate(ADAPTER_SCRIPT);
   await page.evaluate(`(async () => {
+    ${ADAPTER_SCRIPT}
     globalThis.storage = adapter.createBrowserStorage('test');
     await storage.files.createDirectory('space/media');
     globalThis.database = await storage.openDatabase('space/book.db');

@@ -28,11 +28,11 @@ test('keeps what was typed just before the window closed', async ({ page, contex
 test('opens the book in one window at a time', async ({ app, context }) => {
   const secondApp = new AppDriver(await context.newPage());
   await secondApp.page.goto('/');
-  await expect(secondApp.getText('Open in another window')).toBeVisible();
+  await expect(secondApp.getText('Already open in another window')).toBeVisible();
   await secondApp.captureScreen('desktop-other-window');
 
   await secondApp.pressButton('Use this window');
-  await expect(app.getText('Open in another window')).toBeVisible();
+  await expect(app.getText('Already open in another window')).toBeVisible();
   await secondApp.unlockBook(PASSWORD);
   await expect(secondApp.getField('Entry')).toHaveValue('Not saved yet');
 
