@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { clear } from 'idb-keyval';
 
 import { App } from '../mobile/App';
+import type { Adapters } from '../mobile/state/adapters';
 import type { Files } from '../src/ports/files';
 import { createDevAdapters } from './devAdapters';
 import { DevMenu } from './devMenu';
@@ -26,6 +27,12 @@ async function resetPreview(files: Files, { hasSample }: { hasSample: boolean })
   location.assign(`/?${query}`);
 }
 
+/** A window that does not own the storage would wait for it, with nothing rendered. */
+function checkOwnership({ windowOwnership }: Adapters): Promise<boolean> {
+  const status = windowOwnership?.status;
+  return new Promise((resolve) => status?.subscribe(() => resolve(status.getValue() === 'owner')));
+}
+
 async function startPreview() {
   const menu = new DevMenu();
   const adapters = createDevAdapters(menu, query.get('device') ?? 'first');
@@ -36,7 +43,7 @@ async function startPreview() {
     resetPreview(adapters.files, { hasSample: true }),
   );
 
-  if (query.has('sample')) await createSampleBook(adapters);
+  if (query.has('sample') && (await checkOwnership(adapters))) await createSampleBook(adapters);
   registerRootComponent(() => (
     <WatchSimulator adapters={adapters}>
       <App adapters={adapters} />
