@@ -65,3 +65,13 @@ test('reads the purchase from a backup and keeps its own book', async ({ app }) 
   await expect(app.getText('Written here')).toBeVisible();
   await expect(app.getText('From the phone')).toHaveCount(0);
 });
+
+test('adds a photo from a file dialog without locking', async ({ app, page }) => {
+  await app.selectTab('Vault');
+  await app.selectTab('Documents');
+  await app.pressButton('New document');
+
+  await chooseFile(app, 'Add front photo', 'passport.png', PHOTO);
+
+  await expect(page.getByRole('button', { name: 'Remove front photo' })).toBeVisible();
+});
