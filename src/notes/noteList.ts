@@ -29,7 +29,7 @@ export function isInMonth(note: NoteSummary | undefined, month: CalendarMonth): 
   return note !== undefined && getMonthOfDay(note.date) === month;
 }
 
-export interface WritingDay {
+interface WritingDay {
   noteCount: number;
   /** The mood of the day's newest note that has one. */
   mood: Mood | null;

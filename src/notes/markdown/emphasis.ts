@@ -13,7 +13,7 @@ export interface Emphasis extends TextRange {
   style: EmphasisStyle;
 }
 
-export interface Span {
+interface Span {
   text: string;
   isBold: boolean;
   isItalic: boolean;

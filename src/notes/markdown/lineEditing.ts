@@ -2,7 +2,7 @@ import { getLineAt, isChecked, type Line, listLines } from './lines';
 import { applyEdits, type EditorState, type TextEdit } from './textEdit';
 
 const LINE_MARKERS = { heading: '## ', bullet: '- ', checkbox: '- [ ] ', quote: '> ' };
-export type LineStyle = keyof typeof LINE_MARKERS;
+type LineStyle = keyof typeof LINE_MARKERS;
 
 function replaceMarker(line: Line, marker: string): TextEdit {
   return { start: line.start - line.marker.length, end: line.start, text: marker };

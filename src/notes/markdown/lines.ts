@@ -1,4 +1,4 @@
-export type LineType = 'paragraph' | 'heading' | 'quote' | 'checkbox' | 'bullet' | 'numbered';
+type LineType = 'paragraph' | 'heading' | 'quote' | 'checkbox' | 'bullet' | 'numbered';
 
 /** Offsets in UTF-16 code units. `end` is exclusive. */
 export interface TextRange {
