@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import { en } from '../mobile/locales/en';
+import en from '../mobile/locales/en.json';
 
 /** Shown until the phone has sent its translations. */
 export const DEFAULT_LABELS = en.watchApp;

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import { en } from './en';
+import en from './en.json';
 
 export function createI18n(): i18n {
   const instance = createInstance();
