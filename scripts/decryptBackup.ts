@@ -23,7 +23,7 @@ async function decryptBackup(): Promise<void> {
   // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
   const [filePath, outputDirectory, ...extraArguments] = process.argv
     .slice(2)
-    .map((path) => resolve(process.env.INIT_CWD ?? '', path));
+    .map((path) => resolve(String(process.env.INIT_CWD ?? ''), path));
   if (!filePath || !outputDirectory || extraArguments.length > 0)
     throw new Error('Usage: npm run decrypt-backup -- FILE DIRECTORY');
 
