@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { restorePurchaseFromBackup } from '../../../src/billing/backupPurchase';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/form/FormTextField';
-import { IconButton } from '../../components/IconButton';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { useSession } from '../../state/services';
-import { FilePanel } from '../backup/FilePanel';
+import { BackupFileFields } from '../backup/BackupFileFields';
 import { usePickedBackupFile } from '../backup/usePickedBackupFile';
 
 export function BackupPurchaseForm({ onRestored }: { onRestored: () => void }) {
@@ -32,25 +30,12 @@ export function BackupPurchaseForm({ onRestored }: { onRestored: () => void }) {
       <AppText color="textSecondary">{t('backupPurchase.message')}</AppText>
       {file ? (
         <>
-          <FilePanel
-            file={file}
-            action={
-              <IconButton
-                icon={FolderOpen}
-                label={t('restore.pickAnother')}
-                isDisabled={isPending}
-                onPress={pickFile}
-              />
-            }
-          />
-          <FormTextField
+          <BackupFileFields
             form={form}
-            name="password"
-            label={t('backup.passwordLabel')}
-            isSecret
-            autoFocus
-            rules={{ required: t('restore.passwordEmpty') }}
-            onSubmitEditing={submitForm}
+            file={file}
+            isPending={isPending}
+            onPickFile={pickFile}
+            onSubmit={submitForm}
           />
           <Button label={t('restore.open')} isLoading={isPending} onPress={submitForm} />
         </>
