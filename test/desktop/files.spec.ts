@@ -39,7 +39,7 @@ test("restores a backup made with the phone's AES-GCM adapter", async ({ app, pa
   await expect(app.getText('Café, 海, 🌊').last()).toBeVisible();
   await app.selectTab('Vault');
   await app.selectTab('Documents');
-  await app.pressButton(/^My passport/);
+  await app.pressButton(/Sam Ashdown/);
   await app.pressButton('Show front photo');
   await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 1024);
   await app.captureScreen('desktop-restored');
