@@ -24,7 +24,29 @@ const REMOVED_COMPONENTS = {
   provider: ['com.google.firebase.provider.FirebaseInitProvider'],
 };
 
-const PUSH_PERMISSION = 'com.google.android.c2dm.permission.RECEIVE';
+/** Permissions from expo-notifications' Maven dependencies, whose manifests only Gradle reads. */
+const REMOVED_PERMISSIONS = [
+  // Firebase push, and the Play install referrer of expo-application.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // ShortcutBadger. The app never sets a badge count.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 function withoutAndroidComponents(config) {
   return withAndroidManifest(config, (manifestConfig) => {
@@ -55,6 +77,6 @@ function withoutPushEntitlement(config) {
 module.exports = function withoutPushAndMetrics(config) {
   return AndroidConfig.Permissions.withBlockedPermissions(
     withoutPushEntitlement(withoutAndroidComponents(config)),
-    [PUSH_PERMISSION],
+    REMOVED_PERMISSIONS,
   );
 };
