@@ -35,10 +35,10 @@ it('excludes the root directory from OS backups', () => {
   );
 });
 
-it('enables secure_delete', async () => {
+it.each(['secure_delete', 'fullfsync'])('enables %s', async (pragma) => {
   const database = await openPhoneDatabase('test.db');
 
-  expect(await database.queryRows('PRAGMA secure_delete')).toEqual([{ secure_delete: 1 }]);
+  expect(await database.queryRows(`PRAGMA ${pragma}`)).toEqual([{ [pragma]: 1 }]);
 });
 
 it('rolls back a transaction whose last statement fails', async () => {
