@@ -7,11 +7,11 @@ const AUTOMATION_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** Runs the Expo CLI offline, and throws when it fails. */
+/** Runs the Expo CLI offline, and throws an error with its stderr when it fails. */
 export function runExpo(args: string[], projectDirectory = '.'): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: projectDirectory,
     env: { ...process.env, ...AUTOMATION_ENVIRONMENT },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
 }

@@ -1,25 +1,19 @@
 import { readFileSync } from 'node:fs';
 
-interface LockfilePackage {
-  license?: string;
-  dev?: boolean;
-  devOptional?: boolean;
-  /** A build tool's binary for one operating system. */
-  optional?: boolean;
-  /** One of this project's own workspaces. */
-  link?: boolean;
-}
+/** Captures the name after the last `node_modules`; the whole match is the lockfile's key. */
+const PACKAGE_PATH = /(?:node_modules\/.*)?node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-/** Returns the licence of each direct and transitive production dependency, by sorted name. */
-export function collectLicenses(): Record<string, string> {
+/** Returns the licence of each package that has a file in `sourcePaths`, by sorted name. */
+export function collectLicenses(sourcePaths: string[]): Record<string, string> {
   const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8')) as {
-    packages: Record<string, LockfilePackage>;
+    packages: Record<string, { license?: string }>;
   };
   const licensesByName = new Map<string, Set<string>>();
-  for (const [path, { license, dev, devOptional, optional, link }] of Object.entries(packages)) {
-    const name = /.*node_modules\/(.+)$/.exec(path)?.[1];
-    if (!name || dev || devOptional || optional || link) continue;
-    if (!license) throw new Error(`package-lock.json has no license for ${path}`);
+  for (const sourcePath of sourcePaths) {
+    const [packagePath, name] = PACKAGE_PATH.exec(sourcePath) ?? [];
+    if (!packagePath || !name) continue;
+    const license = packages[packagePath]?.license;
+    if (!license) throw new Error(`package-lock.json has no license for ${packagePath}`);
     // Two installed versions of one package can have different licences.
     licensesByName.set(name, new Set(licensesByName.get(name)).add(license));
   }

@@ -1,7 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
-import { collectLicenses } from './collectLicenses';
+import { exportBundles } from '../productionBundles';
+import { collectBundledLicenses } from './bundledLicenses';
 
 const OUTPUT_PATH = 'mobile/screens/about/licenses.json';
 
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(collectLicenses(), null, 2)}\n`);
+void collectBundledLicenses(exportBundles()).then((licenses) =>
+  writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`),
+);
