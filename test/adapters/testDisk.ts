@@ -9,19 +9,21 @@ import { createNodeFiles } from './nodeFiles';
 
 /** Real files and SQLite in a temporary directory, with injectable write failures. */
 export class TestDisk {
-  readonly rootDirectory = fs.mkdtempSync(join(tmpdir(), 'latchbook-'));
-  private readonly nodeFiles = createNodeFiles(this.rootDirectory);
-
   /** The number of transactions and file writes that will succeed. 0 is a full disk. */
   remainingWriteCount = Infinity;
 
-  readonly files: Files = {
-    ...this.nodeFiles,
-    writeFile: async (path, bytes) => {
-      this.consumeWrite();
-      await this.nodeFiles.writeFile(path, bytes);
-    },
-  };
+  readonly files: Files;
+
+  constructor(readonly rootDirectory = fs.mkdtempSync(join(tmpdir(), 'latchbook-'))) {
+    const nodeFiles = createNodeFiles(rootDirectory);
+    this.files = {
+      ...nodeFiles,
+      writeFile: async (path, bytes) => {
+        this.consumeWrite();
+        await nodeFiles.writeFile(path, bytes);
+      },
+    };
+  }
 
   readonly openDatabase: OpenDatabase = async (path) => {
     const database = openNodeDatabase(join(this.rootDirectory, path));
@@ -34,12 +36,16 @@ export class TestDisk {
     };
   };
 
+  /** Returns the path of every file, relative to `rootDirectory`. */
+  listFilePaths(): string[] {
+    const paths = fs.readdirSync(this.rootDirectory, { recursive: true, encoding: 'utf8' });
+    return paths.filter((path) => fs.statSync(join(this.rootDirectory, path)).isFile());
+  }
+
   /** Returns the content of every file, by relative path. */
   readAllFiles(): Map<string, Buffer> {
-    const paths = fs.readdirSync(this.rootDirectory, { recursive: true, encoding: 'utf8' });
-    const filePaths = paths.filter((path) => fs.statSync(join(this.rootDirectory, path)).isFile());
     return new Map(
-      filePaths.map((path) => [path, fs.readFileSync(join(this.rootDirectory, path))]),
+      this.listFilePaths().map((path) => [path, fs.readFileSync(join(this.rootDirectory, path))]),
     );
   }
 

@@ -20,8 +20,7 @@ import { registerCleanup } from './cleanup';
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
 /** The adapters of a fresh install: real encryption, SQLite and files, and fakes of the OS. */
-export function createTestDevice(platform: PhonePlatform = 'android') {
-  const disk = new TestDisk();
+export function createTestDevice(platform: PhonePlatform = 'android', disk = new TestDisk()) {
   const clock = new FakeClock();
   const lifecycle = new FakeLifecycle(platform, clock);
   const flags = new Map<string, string>();
