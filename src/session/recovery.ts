@@ -39,10 +39,9 @@ export function confirmRecoveryCode(session: Session): Promise<void> {
   return session.updateSpace(({ pendingRecoveryCode }) => {
     if (!pendingRecoveryCode) throw new Error('metadata.pendingRecoveryCode is null');
     const recoveryKey = deriveRecoveryKey(hexToBytes(pendingRecoveryCode.entropyHex));
-    return {
-      columns: { wrappedKeyByRecovery: session.cipher.wrapKey('recovery', recoveryKey) },
-      metadata: { pendingRecoveryCode: null },
-    };
+    const wrappedKeyByRecovery = session.cipher.wrapKey('recovery', recoveryKey);
+    recoveryKey.fill(0);
+    return { columns: { wrappedKeyByRecovery }, metadata: { pendingRecoveryCode: null } };
   });
 }
 
