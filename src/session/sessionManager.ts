@@ -60,6 +60,10 @@ export class SessionManager {
       if (biometricPrompt)
         await Promise.allSettled([enableBiometrics(this.device, cipher, biometricPrompt)]);
       return { cipher };
+    }).finally(() => {
+      // A book that was stored but failed to open needs an unlock: a second setup is refused.
+      if (this.state.getValue().status === 'setup')
+        this.currentState.setValue(this.getClosedState());
     });
   }
 

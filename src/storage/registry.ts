@@ -94,8 +94,11 @@ export class Registry {
   /** Commits, in one transaction, the change that `getChange` computes from the current content. */
   applyChange(getChange: (content: RegistryContent) => RegistryChange): Promise<void> {
     return this.queue.enqueueJob(async () => {
-      await this.database.runTransaction(buildStatements(getChange(this.content.getValue())));
-      this.currentContent.setValue(await readContent(this.database));
+      const content = this.content.getValue();
+      const change = getChange(content);
+      await this.database.runTransaction(buildStatements(change));
+      // The content is not read back: a failed read would report a committed change as failed.
+      this.currentContent.setValue(mergeChange(content, change));
     });
   }
 
@@ -119,13 +122,24 @@ async function readContent(database: Database): Promise<RegistryContent> {
       wrapped_key_by_recovery AS wrappedKeyByRecovery, sealed_metadata AS sealedMetadata
     FROM spaces ORDER BY row_id`,
   );
+  // A malformed setting takes its default: it holds no user content, so it must not block an unlock.
   const settingRows = await database.queryRows<{ name: string; json: string }>(
-    'SELECT name, json FROM settings',
+    'SELECT name, json FROM settings WHERE json_valid(json)',
   );
   const storedSettings = Object.fromEntries<unknown>(
     settingRows.map((row) => [row.name, JSON.parse(row.json)]),
   );
   return { salts, spaces, settings: { ...DEFAULT_SETTINGS, ...storedSettings } };
+}
+
+function mergeChange(content: RegistryContent, change: RegistryChange): RegistryContent {
+  const { salts = [], spaces = [], deletedSpaceIds = [], settings } = change;
+  const rowsById = new Map([...content.spaces, ...spaces].map((row) => [row.id, row]));
+  return {
+    salts: [...content.salts, ...salts],
+    spaces: [...rowsById.values()].filter(({ id }) => !deletedSpaceIds.includes(id)),
+    settings: { ...content.settings, ...settings },
+  };
 }
 
 function buildStatements(change: RegistryChange): SqlStatement[] {
