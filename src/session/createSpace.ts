@@ -2,7 +2,7 @@ import { SALT_LENGTH } from '../crypto/keyDerivation';
 import { SpaceCipher } from '../crypto/spaceCipher';
 import type { SaltRow, SpaceRow } from '../storage/registry';
 import { createMetadata, sealMetadata, type SpaceMetadata } from '../storage/spaceMetadata';
-import { createSpaceDirectory } from '../storage/spaceStorage';
+import { createSpaceDirectory, deleteDirectoryOnFailure } from '../storage/spaceStorage';
 import type { DeviceContext } from './deviceContext';
 import { type PasswordKeys, runWithPasswordKeys } from './passwordKeys';
 import { assertValidPassword } from './passwordRules';
@@ -50,6 +50,8 @@ export async function createPrimarySpace(
   const row = await runWithPasswordKeys(crypto, salts, password, (keys) =>
     prepareSpace(adapters, cipher, keys, metadata),
   );
-  await registry.applyChange(() => ({ salts, spaces: [row] }));
+  await deleteDirectoryOnFailure(adapters, row.directoryName, () =>
+    registry.applyChange(() => ({ salts, spaces: [row] })),
+  );
   return cipher;
 }

@@ -2,16 +2,14 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { deleteInactiveDirectories } from '../backup/inactiveDirectories';
 import { SpaceCipher } from '../crypto/spaceCipher';
-import { getSpaceDirectory } from '../storage/paths';
 import { getSpaceRow, type SpaceRow } from '../storage/registry';
 import { createMetadata, openMetadata, type SpaceMetadata } from '../storage/spaceMetadata';
-import { unpairWatch } from '../watch/watchPairing';
-import { disableBiometrics } from './biometricUnlock';
+import { deleteDirectoryOnFailure } from '../storage/spaceStorage';
 import { prepareSpace } from './createSpace';
 import type { DeviceContext } from './deviceContext';
 import { canOpenAnySpace, type PasswordKeys, runWithPasswordKeys } from './passwordKeys';
 import { assertValidPassword } from './passwordRules';
-import type { Session } from './session';
+import type { Session, SpaceChange } from './session';
 
 const PARENT_KEY_PURPOSE = 'decoy';
 
@@ -62,29 +60,29 @@ function readDecoyChain(
   });
 }
 
-/** Biometrics and the watch each reach one space without its password. */
-async function disablePasswordlessAccess(device: DeviceContext): Promise<void> {
-  await disableBiometrics(device);
-  await unpairWatch(device);
-}
-
-async function commitDecoy(session: Session, decoy: DecoyLink, row: SpaceRow): Promise<void> {
-  try {
-    await session.updateSpace(() => ({ metadata: { decoy }, spaces: [row] }));
-  } catch (error) {
-    await session.device.adapters.files.deleteDirectory(getSpaceDirectory(row.directoryName));
-    throw error;
-  }
+/** Commits a change that also disables biometrics and the watch, which both skip the password. */
+async function commitWithoutPasswordlessAccess(
+  session: Session,
+  getChange: (metadata: SpaceMetadata) => SpaceChange,
+): Promise<void> {
+  await session.updateSpace((metadata) => ({
+    ...getChange(metadata),
+    settings: { wrappedKeyByBiometrics: null, watchPairing: null },
+  }));
+  // The key in the OS key store now unwraps nothing, so a failure to delete it is harmless.
+  await Promise.allSettled([session.device.adapters.biometrics?.deleteKey()]);
 }
 
 async function createDecoy(session: Session, keys: PasswordKeys): Promise<void> {
   const { adapters } = session.device;
-  await disablePasswordlessAccess(session.device);
   const cipher = SpaceCipher.generateKey(adapters.crypto);
   try {
     const decoy = createDecoyLink(session.cipher, cipher);
     const metadata = createMetadata('decoy', adapters.clock.getTimeMs());
-    await commitDecoy(session, decoy, await prepareSpace(adapters, cipher, keys, metadata));
+    const row = await prepareSpace(adapters, cipher, keys, metadata);
+    await deleteDirectoryOnFailure(adapters, row.directoryName, () =>
+      commitWithoutPasswordlessAccess(session, () => ({ metadata: { decoy }, spaces: [row] })),
+    );
   } finally {
     cipher.destroyKey();
   }
@@ -134,8 +132,6 @@ export async function clearDecoy(session: Session): Promise<void> {
   const decoys = readDecoyChain(device, cipher, session.getMetadata().decoy);
   if (decoys.length === 0) return;
 
-  // Either can belong to an erased space, and the watch would go on sending entries to it.
-  await disablePasswordlessAccess(device);
   for (const { notificationId } of decoys.flatMap(({ metadata }) => metadata.reminders))
     await device.adapters.notifications?.cancelNotification(notificationId);
 
@@ -143,7 +139,8 @@ export async function clearDecoy(session: Session): Promise<void> {
     row.directoryName,
     ...metadata.inactiveDirectoryNames,
   ]);
-  await session.updateSpace(({ inactiveDirectoryNames }) => ({
+  // Biometrics or the watch can belong to an erased space, where the watch's entries would be lost.
+  await commitWithoutPasswordlessAccess(session, ({ inactiveDirectoryNames }) => ({
     metadata: {
       decoy: null,
       inactiveDirectoryNames: [...inactiveDirectoryNames, ...directoryNames],

@@ -43,16 +43,15 @@ export class DraftStore {
     return [...this.entries.values()];
   }
 
-  /** The timer is not restarted by later changes, so continuous typing is still written. */
   setDraft(key: string, value: unknown): void {
     if (this.queue.isClosed) return;
     this.entries.set(key, { key, value });
     this.dirtyKeys.add(key);
     if (this.writeStatus.getValue() === 'written') this.currentStatus.setValue('pending');
-    this.cancelTimer ??= this.clock.startTimer(() => void this.flushDrafts(), WRITE_DELAY_MS);
+    this.scheduleFlush();
   }
 
-  /** Enqueues a write of every changed draft. A failure is reported by `writeStatus`. */
+  /** Enqueues a write of every changed draft. A failure is reported by `writeStatus`, and retried. */
   async flushDrafts(): Promise<void> {
     this.cancelTimer?.();
     this.cancelTimer = null;
@@ -60,6 +59,7 @@ export class DraftStore {
       await this.queue.enqueueJob(() => this.writeDirtyEntries());
     } catch {
       this.currentStatus.setValue('failed');
+      if (!this.queue.isClosed) this.scheduleFlush();
     }
   }
 
@@ -94,6 +94,11 @@ export class DraftStore {
     this.entries.clear();
     this.dirtyKeys.clear();
     return unwrittenEntries;
+  }
+
+  /** A running timer is not restarted, so continuous typing is still written. */
+  private scheduleFlush(): void {
+    this.cancelTimer ??= this.clock.startTimer(() => void this.flushDrafts(), WRITE_DELAY_MS);
   }
 
   private listDirtyEntries(): SealedEntry[] {

@@ -37,16 +37,32 @@ export interface SpaceStorage {
   close(): Promise<void>;
 }
 
+function openSpaceDatabase({ openDatabase }: StorageAdapters, directoryName: string) {
+  return openMigratedDatabase(openDatabase, getSpaceDatabasePath(directoryName), MIGRATIONS);
+}
+
+/** Runs `work`, and deletes the new directory `directoryName` if it rejects. */
+export async function deleteDirectoryOnFailure(
+  { files }: StorageAdapters,
+  directoryName: string,
+  work: () => Promise<void>,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    await files.deleteDirectory(getSpaceDirectory(directoryName));
+    throw error;
+  }
+}
+
 /** Creates an empty space directory and returns its random name. */
 export async function createSpaceDirectory(adapters: StorageAdapters): Promise<string> {
   const directoryName = createRandomId(adapters.crypto);
-  await adapters.files.createDirectory(getMediaDirectory(directoryName));
-  const database = await openMigratedDatabase(
-    adapters.openDatabase,
-    getSpaceDatabasePath(directoryName),
-    MIGRATIONS,
-  );
-  await database.close();
+  await deleteDirectoryOnFailure(adapters, directoryName, async () => {
+    await adapters.files.createDirectory(getMediaDirectory(directoryName));
+    const database = await openSpaceDatabase(adapters, directoryName);
+    await database.close();
+  });
   return directoryName;
 }
 
@@ -62,11 +78,7 @@ export async function openSpaceStorage(
   if (!fileNames.includes(SPACE_DATABASE_NAME))
     throw new Error(`directoryName ${directoryName} has no ${SPACE_DATABASE_NAME}`);
 
-  const database = await openMigratedDatabase(
-    adapters.openDatabase,
-    getSpaceDatabasePath(directoryName),
-    MIGRATIONS,
-  );
+  const database = await openSpaceDatabase(adapters, directoryName);
   try {
     const queue = new StorageQueue();
     const drafts = await DraftStore.open(
@@ -107,11 +119,7 @@ export async function hasStoredRecords(
   adapters: StorageAdapters,
   directoryName: string,
 ): Promise<boolean> {
-  const database = await openMigratedDatabase(
-    adapters.openDatabase,
-    getSpaceDatabasePath(directoryName),
-    MIGRATIONS,
-  );
+  const database = await openSpaceDatabase(adapters, directoryName);
   try {
     return (await database.queryRows('SELECT 1 FROM records LIMIT 1')).length > 0;
   } finally {
