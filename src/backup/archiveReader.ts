@@ -16,6 +16,7 @@ const preferencesSchema = z.record(z.string(), z.unknown());
 interface ArchiveVisitor {
   onPreferences?: (values: PreferenceValues) => unknown;
   onRecords?: (records: StoredRecord[]) => unknown;
+  /** `bytes` is overwritten once the call has settled. */
   onPhoto?: (fileId: string, bytes: Uint8Array) => unknown;
   onProgress?: ReportProgress;
 }

@@ -80,6 +80,8 @@ export class StreamEncryptor implements ByteSink {
 
 /** Returns only authenticated bytes, and ends only after an authenticated last chunk. */
 export class StreamDecryptor implements ByteSource {
+  /** Reused by every read: allocating one for each photo keeps the garbage collector busy. */
+  private buffer = new Uint8Array();
   private unreadBytes: Uint8Array = new Uint8Array();
   private chunkIndex = 0;
   private hasReadLastChunk = false;
@@ -90,7 +92,8 @@ export class StreamDecryptor implements ByteSource {
   ) {}
 
   async readBytes(byteCount: number): Promise<Uint8Array> {
-    const bytes = new Uint8Array(byteCount);
+    if (this.buffer.length < byteCount) this.buffer = new Uint8Array(byteCount);
+    const bytes = this.buffer.subarray(0, byteCount);
     let offset = 0;
     while (offset < byteCount) {
       if (this.unreadBytes.length === 0) {

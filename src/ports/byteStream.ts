@@ -1,5 +1,8 @@
 export interface ByteSource {
-  /** Returns fewer than `byteCount` bytes only at the end of the stream. */
+  /**
+   * Returns fewer than `byteCount` bytes only at the end of the stream. The next read may overwrite
+   * the result.
+   */
   readBytes(byteCount: number): Promise<Uint8Array>;
 }
 
