@@ -19,7 +19,7 @@ type CipherArguments = [
 ];
 
 /** The part of Node's cipher API that `node:crypto` and react-native-quick-crypto share. */
-export interface CipherModule {
+interface CipherModule {
   createCipheriv(...args: CipherArguments): GcmOperation & { getAuthTag(): Uint8Array };
   createDecipheriv(
     ...args: CipherArguments
