@@ -6,6 +6,8 @@ body,
 
 body {
   overflow: hidden;
+  /* A bundled font already has the weight and slant that a style requests for its fallback. */
+  font-synthesis: none;
 }
 
 #root {
@@ -21,6 +23,11 @@ body {
 /* A text field draws its own focus ring, and grows with its text as it does on a phone. */
 input,
 textarea {
+  outline: none;
+}
+
+/* A sheet's header takes the focus, but is not a control. */
+[tabindex='-1'] {
   outline: none;
 }
 

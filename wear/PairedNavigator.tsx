@@ -68,6 +68,7 @@ export function PairedNavigator({
       return (
         <HomeScreen
           pendingCount={pendingCount}
+          locale={locale}
           isLocking={isLocking}
           onOpenRoute={setRoute}
           onLock={lockPhone}

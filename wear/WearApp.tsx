@@ -4,9 +4,9 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
+import { DirectionView } from '../mobile/components/DirectionView';
 import { useObservable } from '../mobile/hooks/useObservable';
 import { layout } from '../mobile/theme/layout';
 import { themes } from '../mobile/theme/theme';
@@ -56,14 +56,12 @@ export function WearApp({ adapters }: { adapters: WearAdapters }) {
   return (
     <ThemeProvider theme={themes.dark}>
       <LabelsContext value={labels}>
-        <View
-          style={[
-            layout.fill,
-            { backgroundColor: BACKGROUND_COLOR, direction: configuration?.direction },
-          ]}
+        <DirectionView
+          direction={configuration?.direction ?? 'ltr'}
+          style={[layout.fill, { backgroundColor: BACKGROUND_COLOR }]}
         >
           {isReady && content}
-        </View>
+        </DirectionView>
       </LabelsContext>
     </ThemeProvider>
   );

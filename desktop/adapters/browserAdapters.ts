@@ -8,7 +8,9 @@ import { browserBackupFiles } from './backupFiles';
 import { browserClipboard } from './clipboard';
 import { browserCrypto } from './crypto';
 import { interceptFieldCopies } from './fieldCopies';
+import { focusBrowserView } from './focus';
 import { createKeyboardShortcuts } from './keyboardShortcuts';
+import { browserLayoutDirection } from './layoutDirection';
 import { desktopLifecycle } from './lifecycle';
 import { browserPhotoLibrary } from './photos';
 import { createBrowserStorage } from './storage';
@@ -25,8 +27,10 @@ export function createBrowserAdapters(rootName: string): Adapters {
     deviceLocale: getDeviceLocale(),
     fieldCopies: interceptFieldCopies(),
     flagStorage: AsyncStorage,
+    focusView: focusBrowserView,
     kdfParameters: KDF_PARAMETERS,
     keyboardShortcuts: createKeyboardShortcuts(),
+    layoutDirection: browserLayoutDirection,
     lifecycle: desktopLifecycle,
     photoLibrary: browserPhotoLibrary,
     windowOwnership: createWindowOwnership(rootName),

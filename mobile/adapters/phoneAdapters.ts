@@ -12,8 +12,10 @@ import { phoneCrypto } from './crypto';
 import { openPhoneDatabase } from './database';
 import { getDeviceLocale } from './deviceLocale';
 import { phoneFiles } from './files';
+import { focusPhoneView } from './focus';
 import { phoneHaptics } from './haptics';
 import { phoneKeepAwake } from './keepAwake';
+import { phoneLayoutDirection } from './layoutDirection';
 import { phoneLifecycle } from './lifecycle';
 import { createPhoneNotifications } from './notifications';
 import { phonePermissions } from './permissions';
@@ -36,9 +38,11 @@ export function createPhoneAdapters(): Adapters {
     DocumentCamera: PhoneDocumentCamera,
     files: phoneFiles,
     flagStorage: AsyncStorage,
+    focusView: focusPhoneView,
     haptics: phoneHaptics,
     kdfParameters: KDF_PARAMETERS,
     keepAwake: phoneKeepAwake,
+    layoutDirection: phoneLayoutDirection,
     lifecycle: phoneLifecycle,
     notifications: createPhoneNotifications(),
     openDatabase: openPhoneDatabase,

@@ -1,33 +1,44 @@
 import type { ReactNode } from 'react';
-import type { TextProps, TextStyle } from 'react-native';
+import { Platform, type TextProps, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { usePalette } from '../theme/theme';
-import { type ColorName, type TextVariant, typography } from '../theme/tokens';
+import type { ColorName } from '../theme/tokens';
+import { type TextVariant, typography } from '../theme/typography';
+
+/** A phone lacks `start` and `end`, and mirrors `left` and `right` instead. A browser does not. */
+const TEXT_ALIGNMENTS = {
+  start: Platform.OS === 'web' ? 'start' : 'left',
+  center: 'center',
+  end: Platform.OS === 'web' ? 'end' : 'right',
+};
 
 export interface AppTextProps extends Omit<TextProps, 'selectable'> {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof TEXT_ALIGNMENTS;
   children: ReactNode;
 }
 
-/** All text. It is never selectable, so nothing reaches the clipboard without the guard. */
+/**
+ * All text. It aligns with the layout, while its first letter sets its reading order. It is never
+ * selectable, so nothing reaches the clipboard without the guard.
+ */
 export function AppText({
   variant = 'body',
   color = 'text',
-  align,
+  align = 'start',
   style,
   ...props
 }: AppTextProps) {
   const palette = usePalette();
+  const textAlign = TEXT_ALIGNMENTS[align] as TextStyle['textAlign'];
   return (
     <Text
       {...props}
       style={[
         typography[variant],
-        { color: palette[color], userSelect: 'none' },
-        align && { textAlign: align },
+        { color: palette[color], textAlign, writingDirection: 'auto', userSelect: 'none' },
         style,
       ]}
     />

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { normalizeDigits } from '../../src/common/text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layout } from '../theme/layout';
 import { type ColorName, spacing } from '../theme/tokens';
@@ -29,7 +30,8 @@ export function Notice({ message, color = 'warning', icon = CircleAlert }: Notic
 
 /** An error beside its field. A message that differs only in its digits is announced once. */
 export function ErrorNotice({ message }: { message: string | undefined }) {
-  return message ? <AnnouncedNotice key={message.replace(/\d/g, '')} message={message} /> : null;
+  if (!message) return null;
+  return <AnnouncedNotice key={normalizeDigits(message).replace(/\d/g, '')} message={message} />;
 }
 
 function AnnouncedNotice({ message }: { message: string }) {

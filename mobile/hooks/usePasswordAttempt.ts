@@ -6,6 +6,7 @@ import { getLockoutDurationMs, refreshLockout } from '../../src/session/lockout'
 import { useAdapters, useServices } from '../state/services';
 import { useAsyncAction } from './useAsyncAction';
 import { useDeviceSettings } from './useDeviceSettings';
+import { useLocale } from './useLocale';
 import { useRemainingSeconds } from './useRemainingSeconds';
 
 function useLockoutSeconds(): number {
@@ -27,6 +28,7 @@ export function usePasswordAttempt(
   checkPassword: (password: string) => Promise<{ status: string }>,
 ) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { haptics } = useAdapters();
   const lockoutSeconds = useLockoutSeconds();
   const [password, setPassword] = useState('');
@@ -59,7 +61,7 @@ export function usePasswordAttempt(
     isLockedOut,
     rejectionCount,
     errorMessage: isLockedOut
-      ? t('password.lockedOut', { time: formatDuration(lockoutSeconds) })
+      ? t('password.lockedOut', { time: formatDuration(lockoutSeconds, locale) })
       : errorMessage,
     setErrorMessage,
   };

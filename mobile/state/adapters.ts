@@ -9,6 +9,7 @@ import type { FlagStorage } from '../../src/ports/flagStorage';
 import type { Haptics } from '../../src/ports/haptics';
 import type { KeepAwake } from '../../src/ports/keepAwake';
 import type { KeyboardShortcuts } from '../../src/ports/keyboardShortcuts';
+import type { LayoutDirection } from '../../src/ports/layoutDirection';
 import type { Permissions } from '../../src/ports/permissions';
 import type { PhotoLibrary } from '../../src/ports/photos';
 import type { QrScannerProps } from '../../src/ports/qrScanner';
@@ -19,12 +20,15 @@ import type { WatchLink } from '../../src/ports/watch';
 import type { Widgets } from '../../src/ports/widgets';
 import type { WindowOwnership } from '../../src/ports/windowOwnership';
 import type { DocumentCameraProps } from './documentCamera';
+import type { FocusView } from './focus';
 
 /** Everything that an entry point hands to `App`. A capability that a device lacks is absent. */
 export interface Adapters extends CoreAdapters {
   backupFiles: BackupFiles;
   deviceLocale: DeviceLocale;
   flagStorage: FlagStorage;
+  focusView: FocusView;
+  layoutDirection: LayoutDirection;
   billing?: Billing;
   DocumentCamera?: ComponentType<DocumentCameraProps>;
   fieldCopies?: FieldCopies;

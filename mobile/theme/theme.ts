@@ -7,7 +7,8 @@ import {
   useTheme,
 } from 'react-native-paper';
 
-import { fontFamilies, type Palette, palettes } from './tokens';
+import { type Palette, palettes } from './tokens';
+import { fonts } from './typography';
 
 interface AppTheme extends MD3Theme {
   palette: Palette;
@@ -23,7 +24,7 @@ function createTheme(
   return {
     ...paperTheme,
     palette,
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.sans, letterSpacing: 0 } }),
+    fonts: configureFonts({ config: { fontFamily: fonts.sans.fontFamily, letterSpacing: 0 } }),
     colors: {
       ...paperTheme.colors,
       background,

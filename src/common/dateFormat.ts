@@ -1,4 +1,5 @@
 import type { CalendarDay } from './calendarDay';
+import { localizeDigits } from './numberFormat';
 
 const STYLE_OPTIONS = {
   day: { day: 'numeric' },
@@ -45,9 +46,10 @@ export function formatTime(time: string, locale: string): string {
 }
 
 /** Returns `m:ss`, or `h:mm:ss` from one hour. */
-export function formatDuration(totalSeconds: number): string {
+export function formatDuration(totalSeconds: number, locale: string): string {
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = String(Math.floor(totalSeconds / 60) % 60);
   const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+  const parts = hours > 0 ? [hours, minutes.padStart(2, '0'), seconds] : [minutes, seconds];
+  return localizeDigits(parts.join(':'), locale);
 }

@@ -11,3 +11,8 @@ export function formatNumber(
   formatters.set(cacheKey, formatter);
   return formatter.format(value);
 }
+
+/** Replaces each ASCII digit with the locale's own, for a year, a day or a time. */
+export function localizeDigits(text: string, locale: string): string {
+  return text.replace(/\d/g, (digit) => formatNumber(Number(digit), locale));
+}

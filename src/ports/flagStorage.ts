@@ -1,4 +1,4 @@
-export type FlagName = 'appearance' | 'language';
+export type FlagName = 'appearance' | 'language' | 'restartDirection';
 
 /** Unencrypted storage for non-secret device flags that are needed before unlock. */
 export interface FlagStorage {

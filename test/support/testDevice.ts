@@ -12,6 +12,7 @@ import { TestDisk } from '../adapters/testDisk';
 import { FakeBackupFiles } from '../fakes/fakeBackupFiles';
 import { FakeClipboard } from '../fakes/fakeClipboard';
 import { FakeClock } from '../fakes/fakeClock';
+import { FakeLayoutDirection } from '../fakes/fakeLayoutDirection';
 import { FakeLifecycle, type PhonePlatform } from '../fakes/fakeLifecycle';
 import { FakePhotoLibrary, TEST_JPEG_BYTES } from '../fakes/fakePhotoLibrary';
 import { FakeQrScanner } from '../fakes/FakeQrScanner';
@@ -24,6 +25,7 @@ export function createTestDevice(platform: PhonePlatform = 'android', disk = new
   const clock = new FakeClock();
   const lifecycle = new FakeLifecycle(platform, clock);
   const flags = new Map<string, string>();
+  const focusedViews: unknown[] = [];
   const camera: FakeCameraOptions = {
     outcome: 'success',
     getJpegBytes: async () => TEST_JPEG_BYTES,
@@ -54,6 +56,9 @@ export function createTestDevice(platform: PhonePlatform = 'android', disk = new
     watchLink: watchConnection.watchLink,
     widgets: new FakeWidgets(lifecycle.platform === 'ios' ? 'lockScreen' : 'quickSettings'),
     billing: new FakeBilling(),
+    focusedViews,
+    focusView: (view: unknown) => void focusedViews.push(view),
+    layoutDirection: new FakeLayoutDirection(),
     deviceLocale: {
       languageTags: ['en-GB'],
       regionCode: 'IE',

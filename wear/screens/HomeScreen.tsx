@@ -6,18 +6,26 @@ import { View } from 'react-native';
 import { AppText } from '../../mobile/components/AppText';
 import { Logo } from '../../mobile/components/Logo';
 import { layout } from '../../mobile/theme/layout';
+import { formatNumber } from '../../src/common/numberFormat';
 import { WatchButton } from '../components/WatchButton';
 import { WatchScrollView } from '../components/WatchScrollView';
 import { useLabels } from '../labels';
 
 interface HomeScreenProps {
   pendingCount: number;
+  locale: string;
   isLocking: boolean;
   onOpenRoute: (route: 'note' | 'spending') => void;
   onLock: () => void;
 }
 
-export function HomeScreen({ pendingCount, isLocking, onOpenRoute, onLock }: HomeScreenProps) {
+export function HomeScreen({
+  pendingCount,
+  locale,
+  isLocking,
+  onOpenRoute,
+  onLock,
+}: HomeScreenProps) {
   const labels = useLabels();
   return (
     <WatchScrollView>
@@ -25,7 +33,7 @@ export function HomeScreen({ pendingCount, isLocking, onOpenRoute, onLock }: Hom
         <Logo size={24} />
         {pendingCount > 0 && (
           <AppText variant="caption" color="warning">
-            {labels.pending.replace('{{total}}', String(pendingCount))}
+            {labels.pending.replace('{{total}}', formatNumber(pendingCount, locale))}
           </AppText>
         )}
       </View>

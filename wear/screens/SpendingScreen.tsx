@@ -3,10 +3,12 @@ import Delete from 'lucide-react-native/icons/delete';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../mobile/components/AppText';
+import { DirectionView } from '../../mobile/components/DirectionView';
 import { Icon } from '../../mobile/components/Icon';
 import { Touchable } from '../../mobile/components/Touchable';
 import { layout } from '../../mobile/theme/layout';
 import { palettes, radii } from '../../mobile/theme/tokens';
+import { formatNumber } from '../../src/common/numberFormat';
 import { formatAmount } from '../../src/spending/formatAmount';
 import { appendDigit, deleteLastDigit } from '../../src/watch/amountKeypad';
 import type { CaptureContent } from '../../src/watch/capture';
@@ -47,7 +49,7 @@ export function SpendingScreen({
         style={styles.key}
       >
         <AppText variant="title" allowFontScaling={false}>
-          {digit}
+          {formatNumber(digit, locale)}
         </AppText>
       </Touchable>
     );
@@ -55,7 +57,7 @@ export function SpendingScreen({
 
   // A keypad keeps its order in right-to-left languages.
   return (
-    <View style={[styles.screen, { direction: 'ltr' }]}>
+    <DirectionView direction="ltr" style={styles.screen}>
       <BackHeader onBack={onBack}>
         <AppText
           aria-live="polite"
@@ -90,7 +92,7 @@ export function SpendingScreen({
           <Icon icon={Check} color="onPrimary" size={20} />
         </Touchable>
       </View>
-    </View>
+    </DirectionView>
   );
 }
 

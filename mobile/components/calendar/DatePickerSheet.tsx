@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CalendarDay, getMonthOfDay } from '../../../src/common/calendarDay';
+import { localizeDigits } from '../../../src/common/numberFormat';
 import { normalizeDigits } from '../../../src/common/text';
+import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
@@ -32,6 +34,7 @@ export function DatePickerSheet({
   onClose,
 }: DatePickerOptions & { onClose: () => void }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const today = useToday();
   const [month, setMonth] = useState(getMonthOfDay(value ?? today));
   /** The year as typed, or null when it is that of `month`. */
@@ -58,7 +61,7 @@ export function DatePickerSheet({
         keyboardType="number-pad"
         maxLength={4}
         selectTextOnFocus
-        value={yearText ?? month.slice(0, 4)}
+        value={yearText ?? localizeDigits(month.slice(0, 4), locale)}
         onChangeText={changeYear}
         onBlur={() => setYearText(null)}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { CalendarDay } from '../../../src/common/calendarDay';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { layout } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { applyOpacity, type ColorName, radii } from '../../theme/tokens';
@@ -25,6 +26,7 @@ export function DayCircle({
   dotColor,
 }: DayCircleProps) {
   const palette = usePalette();
+  const formatNumber = useNumberFormatter();
   const accentColor = palette[color];
   const appearances: Record<typeof variant, { style?: ViewStyle; textColor: ColorName }> = {
     plain: { textColor: 'text' },
@@ -47,7 +49,7 @@ export function DayCircle({
       ]}
     >
       <AppText variant="label" color={textColor} maxFontSizeMultiplier={1.5}>
-        {Number(day.slice(-2))}
+        {formatNumber(Number(day.slice(-2)))}
       </AppText>
       {dotColor && <View style={[styles.dot, { backgroundColor: palette[dotColor] }]} />}
     </View>

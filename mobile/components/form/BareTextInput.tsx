@@ -1,8 +1,10 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
+import { getTextDirection } from '../../../src/language/textDirection';
+import { useDirection } from '../../state/direction';
 import { useAppTheme } from '../../theme/theme';
-import { type TextVariant, typography } from '../../theme/tokens';
+import { type TextVariant, typography } from '../../theme/typography';
 
 /** Keeps the text out of the keyboard's dictionary and stops the OS from altering it. */
 const VERBATIM_PROPS: TextInputProps = {
@@ -10,6 +12,13 @@ const VERBATIM_PROPS: TextInputProps = {
   autoCorrect: false,
   spellCheck: false,
   smartInsertDelete: false,
+};
+
+/** Android takes the order of digit groups from `direction`, and iOS from `writingDirection`. */
+const LEFT_TO_RIGHT_STYLE: TextStyle = {
+  direction: 'ltr',
+  writingDirection: 'ltr',
+  textAlign: 'left',
 };
 
 export interface BareTextInputProps extends TextInputProps {
@@ -31,6 +40,8 @@ export function BareTextInput({
   const { palette, dark } = useAppTheme();
   // A line height misplaces the text of a single-line input on iOS.
   const { lineHeight, ...font } = typography[variant];
+  // Typed letters align by their own script. Unlike in a Text, `right` is never mirrored here.
+  const isRightAligned = useDirection() === 'rtl' && getTextDirection(props.value ?? '') !== 'ltr';
   return (
     <TextInput
       aria-label={label}
@@ -48,6 +59,8 @@ export function BareTextInput({
         props.multiline && { lineHeight },
         { color: palette.text },
         styles.input,
+        isRightAligned && { textAlign: 'right' },
+        variant === 'secret' && LEFT_TO_RIGHT_STYLE,
         style,
       ]}
     />

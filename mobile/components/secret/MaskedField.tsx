@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { REVEAL_TIMEOUT_MS, useTimedReveal } from '../../hooks/useTimedReveal';
 import { layout } from '../../theme/layout';
@@ -28,11 +29,16 @@ interface MaskedFieldProps {
 }
 
 function RevealCountdown({ deadlineMs }: { deadlineMs: number }) {
+  const formatNumber = useNumberFormatter();
   const remainingSeconds = useRemainingSeconds(deadlineMs);
   return (
-    <ProgressRing size={28} fraction={(remainingSeconds * 1000) / REVEAL_TIMEOUT_MS}>
+    <ProgressRing
+      size={28}
+      fraction={(remainingSeconds * 1000) / REVEAL_TIMEOUT_MS}
+      drainDurationMs={REVEAL_TIMEOUT_MS}
+    >
       <AppText variant="caption" color="primary" allowFontScaling={false}>
-        {remainingSeconds}
+        {formatNumber(remainingSeconds)}
       </AppText>
     </ProgressRing>
   );

@@ -1,5 +1,6 @@
-import { I18nManager, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useDirection } from '../../state/direction';
 import { AppText, type AppTextProps } from '../AppText';
 
 /** Android ignores `writingDirection`, and takes the direction from the first strong character. */
@@ -7,9 +8,10 @@ const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** A number or code. Its groups keep their left-to-right order in a right-to-left language. */
 export function MonospaceText({ style, children, ...props }: Omit<AppTextProps, 'variant'>) {
+  const direction = useDirection();
   return (
     <AppText {...props} variant="secret" style={[styles.text, style]}>
-      {I18nManager.isRTL && LEFT_TO_RIGHT_MARK}
+      {direction === 'rtl' && LEFT_TO_RIGHT_MARK}
       {children}
     </AppText>
   );

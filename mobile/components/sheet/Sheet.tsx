@@ -6,6 +6,7 @@ import {
   useEffectEvent,
   useId,
   useLayoutEffect,
+  useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -87,9 +88,10 @@ function SheetSurface({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const sheetId = useId();
+  const headerRef = useRef<View>(null);
   const { coveredSheetIds, registerSheet } = useSheetStack();
   const { gesture, slideStyle } = useSlideGesture(onClose, isWide ? spacing.xl : ENTRY_OFFSET);
-  useLayoutEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
+  useLayoutEffect(() => registerSheet({ sheetId, headerRef }), [registerSheet, sheetId]);
   const registerToastOffset = use(ToastOffsetContext);
   useLayoutEffect(() => registerToastOffset?.('top'), [registerToastOffset]);
   useAndroidBackButton(onClose);
@@ -127,18 +129,20 @@ function SheetSurface({
           ]}
         >
           <GestureDetector gesture={gesture}>
-            <View collapsable={false} style={styles.header}>
+            <View
+              ref={headerRef}
+              tabIndex={-1}
+              collapsable={false}
+              {...(!isTitleHidden && { accessible: true, role: 'heading' })}
+              style={styles.header}
+            >
               <View
                 style={[
                   styles.handle,
                   !isWide && { backgroundColor: applyOpacity(palette.textSecondary, 0.4) },
                 ]}
               />
-              {!isTitleHidden && (
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-              )}
+              {!isTitleHidden && <AppText variant="heading">{title}</AppText>}
             </View>
           </GestureDetector>
           <ScrollView

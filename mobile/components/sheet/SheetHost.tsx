@@ -1,16 +1,31 @@
-import { type PropsWithChildren, useCallback, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import {
+  type PropsWithChildren,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { type HostInstance, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { PressListenerContext } from '../../state/focus';
 import { InertContext } from '../../state/inert';
 import { createRequiredContext } from '../../state/requiredContext';
+import { useAdapters } from '../../state/services';
 import { layout } from '../../theme/layout';
+
+interface OpenSheet {
+  sheetId: string;
+  /** Receives the focus when the sheet comes to the top. */
+  headerRef: RefObject<View | null>;
+}
 
 interface SheetStack {
   /** The open sheets that are under another one. */
   coveredSheetIds: string[];
   /** Puts the sheet on top until the returned function is called. */
-  registerSheet: (sheetId: string) => () => void;
+  registerSheet: (sheet: OpenSheet) => () => void;
 }
 
 const [SheetStackContext, useSheetStack] = createRequiredContext<SheetStack>('SheetStackContext');
@@ -26,19 +41,34 @@ export function InertView({ isInert, ...props }: ViewProps & { isInert: boolean 
   );
 }
 
+/** Moves the focus to the top sheet, and back to the control that was passed to the result. */
+function useSheetFocus(topSheet: OpenSheet | undefined): (opener: HostInstance) => void {
+  const { focusView } = useAdapters();
+  const openerRef = useRef<HostInstance>(null);
+  useEffect(() => {
+    const view = topSheet ? topSheet.headerRef.current : openerRef.current;
+    if (view) focusView(view);
+  }, [focusView, topSheet]);
+  return useCallback((opener) => {
+    openerRef.current = opener;
+  }, []);
+}
+
 /** Renders every `Sheet` below it, and makes the content under an open sheet inert. */
 export function SheetHost({ children }: PropsWithChildren) {
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
-  const registerSheet = useCallback((sheetId: string) => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  const [sheets, setSheets] = useState<OpenSheet[]>([]);
+  const registerSheet = useCallback((sheet: OpenSheet) => {
+    setSheets((current) => [...current, sheet]);
+    return () => setSheets((current) => current.filter((other) => other !== sheet));
   }, []);
+  const setOpener = useSheetFocus(sheets.at(-1));
+  const coveredSheetIds = sheets.slice(0, -1).map(({ sheetId }) => sheetId);
 
   return (
-    <SheetStackContext value={{ coveredSheetIds: sheetIds.slice(0, -1), registerSheet }}>
+    <SheetStackContext value={{ coveredSheetIds, registerSheet }}>
       <Portal.Host>
-        <InertView isInert={sheetIds.length > 0} style={layout.fill}>
-          {children}
+        <InertView isInert={sheets.length > 0} style={layout.fill}>
+          <PressListenerContext value={setOpener}>{children}</PressListenerContext>
         </InertView>
       </Portal.Host>
     </SheetStackContext>

@@ -37,7 +37,12 @@ export function ClipboardToast({ label }: { label: string }) {
       detail={t('clipboard.countdown', { seconds })}
       action={{ label: t('clipboard.clearNow'), onPress: clearNow }}
       leading={
-        <ProgressRing size={42} color="success" fraction={seconds / TIMEOUT_SECONDS}>
+        <ProgressRing
+          size={42}
+          color="success"
+          fraction={seconds / TIMEOUT_SECONDS}
+          drainDurationMs={CLEAR_TIMEOUT_MS}
+        >
           <Icon icon={ClipboardCheck} color="success" size={18} />
         </ProgressRing>
       }

@@ -11,7 +11,7 @@ import type { SummaryLists } from '../../../src/storage/summaryIndex';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RowPanel } from '../../components/Panel';
-import { useLocale } from '../../hooks/useLocale';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 
@@ -42,7 +42,7 @@ interface CountsTableProps {
 
 export function CountsTable({ columns }: CountsTableProps) {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const formatNumber = useNumberFormatter();
   const isEmphasised = (index: number) => index === columns.length - 1;
   return (
     <RowPanel>
@@ -82,7 +82,7 @@ export function CountsTable({ columns }: CountsTableProps) {
                 color={isEmphasised(index) ? 'text' : 'textSecondary'}
                 align="center"
               >
-                {getCount(counts).toLocaleString(locale)}
+                {formatNumber(getCount(counts))}
               </AppText>
             </View>
           ))}

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { ProgressRing } from '../../components/ProgressRing';
-import { useLocale } from '../../hooks/useLocale';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
 import { useToday } from '../../hooks/useToday';
 import { layout } from '../../theme/layout';
@@ -19,7 +19,7 @@ const MIN_TEXT_WIDTH = 120;
 
 function CycleRing({ overview: { estimate, cycleDayNumber } }: { overview: CycleOverview }) {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const formatNumber = useNumberFormatter();
   const hasProgress = estimate.status === 'estimated' && cycleDayNumber !== null;
   return (
     <ProgressRing
@@ -41,7 +41,7 @@ function CycleRing({ overview: { estimate, cycleDayNumber } }: { overview: Cycle
             {t('cycle.day')}
           </AppText>
           <AppText variant="figure" maxFontSizeMultiplier={1.3} style={styles.dayNumber}>
-            {cycleDayNumber.toLocaleString(locale)}
+            {formatNumber(cycleDayNumber)}
           </AppText>
         </View>
       )}

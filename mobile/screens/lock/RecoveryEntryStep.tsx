@@ -86,7 +86,7 @@ export function RecoveryEntryStep({ onAccepted }: { onAccepted: (entropy: Uint8A
         onChangeText={changeText}
         errorMessage={errorMessage}
         footer={
-          <AppText variant="caption" color="textSecondary" align="right">
+          <AppText variant="caption" color="textSecondary" align="end">
             {t('recovery.progress', { wordCount: splitRecoveryWords(text).length })}
           </AppText>
         }

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DirectionView } from '../../components/DirectionView';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Screen, type ScreenProps } from '../../components/scaffold/Screen';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { layout } from '../../theme/layout';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -19,6 +21,7 @@ interface RecoveryWordsStepProps extends Pick<ScreenProps, 'headerContent' | 'on
 
 function WordColumn({ words, startIndex }: { words: string[]; startIndex: number }) {
   const { t } = useTranslation();
+  const formatNumber = useNumberFormatter();
   return (
     <View style={styles.column}>
       {words.slice(startIndex, startIndex + WORDS_PER_COLUMN).map((word, index) => {
@@ -31,8 +34,8 @@ function WordColumn({ words, startIndex }: { words: string[]; startIndex: number
             aria-label={t('recoveryCode.numberedWord', { position, word })}
             style={[layout.row, layout.stack]}
           >
-            <AppText variant="caption" color="textSecondary" align="right" style={styles.position}>
-              {position}
+            <AppText variant="caption" color="textSecondary" align="end" style={styles.position}>
+              {formatNumber(position)}
             </AppText>
             <AppText variant="secret">{word}</AppText>
           </View>
@@ -52,9 +55,11 @@ export function RecoveryWordsStep({ words, onContinue, ...screenProps }: Recover
       maxWidth={sizes.formColumn}
       footer={<Button label={t('recoveryCode.written')} onPress={onContinue} />}
     >
-      <Panel style={styles.columns}>
-        <WordColumn words={words} startIndex={0} />
-        <WordColumn words={words} startIndex={WORDS_PER_COLUMN} />
+      <Panel>
+        <DirectionView direction="ltr" style={styles.columns}>
+          <WordColumn words={words} startIndex={0} />
+          <WordColumn words={words} startIndex={WORDS_PER_COLUMN} />
+        </DirectionView>
       </Panel>
       <Notice icon={PencilLine} message={t('recoveryCode.advice')} />
     </Screen>

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { LinkRow } from '../../components/ListRow';
 import { useDetailNavigation } from '../../hooks/useDetailNavigation';
-import { useLocale } from '../../hooks/useLocale';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
 
 export function RecycleBinRow() {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const formatNumber = useNumberFormatter();
   const { openDetail } = useDetailNavigation();
   const itemCount = useSummaries('deleted').length;
   const isLoaded = useLoadStatus() === 'loaded';
   return (
     <LinkRow
       title={t('recycleBin.title')}
-      value={isLoaded && itemCount > 0 ? itemCount.toLocaleString(locale) : undefined}
+      value={isLoaded && itemCount > 0 ? formatNumber(itemCount) : undefined}
       leading={<IconTile icon={Trash} color="success" />}
       onPress={() => openDetail('RecycleBin')}
     />

@@ -11,7 +11,9 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/scaffold/Screen';
+import { MonospaceText } from '../../components/secret/MonospaceText';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useLocale } from '../../hooks/useLocale';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { layout } from '../../theme/layout';
 import { palettes, sizes, spacing } from '../../theme/tokens';
@@ -26,7 +28,7 @@ function formatCodeLines(codeText: string): string {
 
 function ExpiryCountdown({ expiresAtMs }: Pick<IssuedCode, 'expiresAtMs'>) {
   const { t } = useTranslation();
-  const time = formatDuration(useRemainingSeconds(expiresAtMs));
+  const time = formatDuration(useRemainingSeconds(expiresAtMs), useLocale());
   return (
     <View style={[layout.row, layout.center]}>
       <Icon icon={Timer} size={18} />
@@ -59,9 +61,9 @@ export function CodeDisplayStep({ code, expiresAtMs }: IssuedCode) {
         <AppText variant="label" color="textSecondary" align="center">
           {t('transfer.orType')}
         </AppText>
-        <AppText variant="secret" align="center" style={styles.codeText}>
+        <MonospaceText align="center" style={styles.codeText}>
           {formatCodeLines(codeText)}
-        </AppText>
+        </MonospaceText>
       </Panel>
     </Screen>
   );
@@ -71,5 +73,5 @@ const styles = StyleSheet.create({
   qrCode: { marginTop: spacing.sm, padding: spacing.xl, backgroundColor: GROUND_COLOR },
   countdown: { fontVariant: ['tabular-nums'] },
   textPanel: { marginTop: spacing.sm, gap: spacing.sm },
-  codeText: { writingDirection: 'ltr', letterSpacing: 1, lineHeight: 28 },
+  codeText: { letterSpacing: 1, lineHeight: 28 },
 });

@@ -61,4 +61,4 @@ export function CodeEntryStep({ onCode, onBack }: CodeEntryStepProps) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 128, writingDirection: 'ltr' } });
+const styles = StyleSheet.create({ input: { minHeight: 128 } });

@@ -12,7 +12,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useLocale } from '../../hooks/useLocale';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { layout } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -52,7 +52,7 @@ function MonthRow({ month, review }: { month: CalendarMonth; review: YearReview 
 /** One cell for each day of the year. The legend gives screen readers the same totals. */
 export function MoodGrid({ year, review }: { year: string; review: YearReview }) {
   const { t } = useTranslation();
-  const numberFormat = new Intl.NumberFormat(useLocale());
+  const formatNumber = useNumberFormatter();
   return (
     <Panel>
       <AppText role="heading" variant="title">
@@ -75,7 +75,7 @@ export function MoodGrid({ year, review }: { year: string; review: YearReview })
               style={[layout.row, styles.legendItem]}
             >
               <Icon {...MOOD_APPEARANCES[mood]} size={20} />
-              <AppText variant="label">{numberFormat.format(count)}</AppText>
+              <AppText variant="label">{formatNumber(count)}</AppText>
             </View>
           );
         })}

@@ -5,12 +5,14 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { localizeDigits } from '../../../src/common/numberFormat';
 import { getDefaultYear, listYears, reviewYear } from '../../../src/notes/yearInReview';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/scaffold/Screen';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLocale } from '../../hooks/useLocale';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
 import { useToday } from '../../hooks/useToday';
@@ -22,17 +24,19 @@ import { YearTotals } from './YearTotals';
 function YearReport({ year }: { year: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const locale = useLocale();
   const formatDay = useDateFormatter();
   const { promptMenu } = usePrompts();
   const notes = useSummaries('note');
   const today = useToday();
   const review = useMemo(() => reviewYear(notes, year, today), [notes, year, today]);
   const { habit } = review;
+  const yearLabel = localizeDigits(year, locale);
 
   const [chooseYear] = useSessionAction(async () => {
     const chosenYear = await promptMenu({
       title: t('calendar.year'),
-      items: listYears(notes).map((value) => ({ value, label: value })),
+      items: listYears(notes).map((value) => ({ value, label: localizeDigits(value, locale) })),
       selectedValue: year,
     });
     if (chosenYear) navigation.navigate('YearInReview', { year: chosenYear });
@@ -50,8 +54,8 @@ function YearReport({ year }: { year: string }) {
       actions={
         <Chip
           icon={ChevronDown}
-          label={year}
-          accessibilityLabel={t('yearInReview.chooseYear', { year })}
+          label={yearLabel}
+          accessibilityLabel={t('yearInReview.chooseYear', { year: yearLabel })}
           isSelected
           onPress={chooseYear}
         />

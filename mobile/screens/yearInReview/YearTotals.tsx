@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { YearReview } from '../../../src/notes/yearInReview';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
-import { useLocale } from '../../hooks/useLocale';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 
 export function YearTotals({ review }: { review: YearReview }) {
   const { t } = useTranslation();
-  const numberFormat = new Intl.NumberFormat(useLocale());
+  const formatNumber = useNumberFormatter();
   const totals = [
-    { label: t('yearInReview.entries'), value: numberFormat.format(review.noteCount) },
-    { label: t('yearInReview.words'), value: numberFormat.format(review.wordCount) },
+    { label: t('yearInReview.entries'), value: formatNumber(review.noteCount) },
+    { label: t('yearInReview.words'), value: formatNumber(review.wordCount) },
     {
       label: t('yearInReview.longestStreak'),
       value: t('yearInReview.days', { count: review.longestStreak }),

@@ -15,6 +15,7 @@ import { PanelSegment } from '../../../components/Panel';
 import { Touchable } from '../../../components/Touchable';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useDetailNavigation, useIsRecordOpen } from '../../../hooks/useDetailNavigation';
+import { useNumberFormatter } from '../../../hooks/useNumberFormatter';
 import { layout } from '../../../theme/layout';
 import { type ColorName, spacing } from '../../../theme/tokens';
 import { MOOD_APPEARANCES } from '../moods';
@@ -48,6 +49,7 @@ export const NoteRow = memo(function NoteRow({
 }: NoteRowProps) {
   const { t } = useTranslation();
   const formatDay = useDateFormatter();
+  const formatNumber = useNumberFormatter();
   const { openDetail } = useDetailNavigation();
   const isOpen = useIsRecordOpen(note.id);
 
@@ -55,7 +57,7 @@ export const NoteRow = memo(function NoteRow({
     <PanelSegment isFirst={isFirst} isLast={isLast} isSelected={isOpen}>
       <Touchable onPress={() => openDetail('NoteDetail', { recordId: note.id })} style={styles.row}>
         <View style={styles.date}>
-          <AppText variant="figure">{Number(note.date.slice(-2))}</AppText>
+          <AppText variant="figure">{formatNumber(Number(note.date.slice(-2)))}</AppText>
           <AppText variant="caption" color="textSecondary">
             {formatDay(note.date, 'weekdayShort')}
           </AppText>

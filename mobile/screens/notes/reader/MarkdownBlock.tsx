@@ -1,7 +1,9 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { getTextDirection } from '../../../../src/language/textDirection';
 import type { Block } from '../../../../src/notes/markdown/blocks';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import { usePalette } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import { CheckboxBlock } from './CheckboxBlock';
@@ -48,12 +50,17 @@ export function MarkdownBlock({ block, recordId, onEdit }: MarkdownBlockProps) {
     paddingStart: Math.min(block.indent.length, MAX_INDENT_LENGTH) * spacing.sm,
     marginTop: block.followsBlankLine ? spacing.md : 0,
   };
-  if (block.type === 'checkbox')
-    return <CheckboxBlock block={block} recordId={recordId} style={insets} />;
+  // A line takes the direction of its own script, whatever the app's language.
   return (
-    <Pressable accessible={false} onPress={onEdit} style={[styles.block, insets]}>
-      <BlockContent block={block} />
-    </Pressable>
+    <DirectionView direction={getTextDirection(block.content)}>
+      {block.type === 'checkbox' ? (
+        <CheckboxBlock block={block} recordId={recordId} style={insets} />
+      ) : (
+        <Pressable accessible={false} onPress={onEdit} style={[styles.block, insets]}>
+          <BlockContent block={block} />
+        </Pressable>
+      )}
+    </DirectionView>
   );
 }
 

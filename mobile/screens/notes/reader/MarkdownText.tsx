@@ -1,8 +1,9 @@
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { parseSpans } from '../../../../src/notes/markdown/emphasis';
 import { AppText, type AppTextProps } from '../../../components/AppText';
-import { fontFamilies } from '../../../theme/tokens';
+import { layout } from '../../../theme/layout';
+import { fonts } from '../../../theme/typography';
 
 interface MarkdownTextProps extends Pick<AppTextProps, 'color' | 'role' | 'style'> {
   content: string;
@@ -10,9 +11,9 @@ interface MarkdownTextProps extends Pick<AppTextProps, 'color' | 'role' | 'style
   isItalic?: boolean;
 }
 
-function getFontFamily(isBold: boolean, isItalic: boolean): string {
-  if (isBold) return isItalic ? fontFamilies.serifSemiBoldItalic : fontFamilies.serifSemiBold;
-  return isItalic ? fontFamilies.serifItalic : fontFamilies.serif;
+function getFont(isBold: boolean, isItalic: boolean) {
+  if (isBold) return isItalic ? fonts.serifSemiBoldItalic : fonts.serifSemiBold;
+  return isItalic ? fonts.serifItalic : fonts.serif;
 }
 
 /** One line with its emphasis. Inside italic text, emphasis is set upright. */
@@ -24,20 +25,12 @@ export function MarkdownText({
   ...textProps
 }: MarkdownTextProps) {
   return (
-    <AppText variant="noteBody" style={[styles.text, style]} {...textProps}>
+    <AppText variant="noteBody" style={[layout.fill, style]} {...textProps}>
       {parseSpans(content).map((span, index) => (
-        <Text
-          key={index}
-          style={{ fontFamily: getFontFamily(isBold || span.isBold, isItalic !== span.isItalic) }}
-        >
+        <Text key={index} style={getFont(isBold || span.isBold, isItalic !== span.isItalic)}>
           {span.text}
         </Text>
       ))}
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  // A line takes the direction of its own script, whatever the app's language.
-  text: { flex: 1, textAlign: 'auto', writingDirection: 'auto' },
-});

@@ -4,9 +4,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getTextDirection } from '../../../../src/language/textDirection';
 import type { NoteContent } from '../../../../src/notes/noteContent';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { DirectionView } from '../../../components/DirectionView';
 import { layout } from '../../../theme/layout';
 import { spacing } from '../../../theme/tokens';
 import { useFolder } from '../folders/useFolder';
@@ -23,9 +25,11 @@ export function NoteHeading({ note }: { note: NoteContent }) {
         {dateLabel}
       </AppText>
       {note.title !== '' && (
-        <AppText role="heading" variant="display">
-          {note.title}
-        </AppText>
+        <DirectionView direction={getTextDirection(note.title)}>
+          <AppText role="heading" variant="display">
+            {note.title}
+          </AppText>
+        </DirectionView>
       )}
       <View style={layout.wrap}>
         {note.mood && (

@@ -6,6 +6,7 @@ import { getCardExpiryStatus } from '../../../../src/vault/expiry';
 import { formatExpiryMonth } from '../../../../src/vault/expiryText';
 import { maskCardNumber } from '../../../../src/vault/masking';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import { MonospaceText } from '../../../components/secret/MonospaceText';
 import { useToday } from '../../../hooks/useToday';
 import { layout } from '../../../theme/layout';
@@ -36,7 +37,7 @@ export function BankCard({
   const palette = usePalette();
   const today = useToday();
   return (
-    <View style={styles.card}>
+    <DirectionView direction="ltr" style={styles.card}>
       <CardBackground colorIndex={colorIndex} />
       <View
         style={[
@@ -66,7 +67,7 @@ export function BankCard({
           </MonospaceText>
         </View>
       </View>
-    </View>
+    </DirectionView>
   );
 }
 

@@ -14,6 +14,7 @@ import {
 } from '../../../../src/vault/passwordGenerator';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { DirectionView } from '../../../components/DirectionView';
 import { IconButton } from '../../../components/IconButton';
 import { Panel } from '../../../components/Panel';
 import { SecretText } from '../../../components/secret/SecretText';
@@ -21,7 +22,9 @@ import { StrengthMeter } from '../../../components/secret/StrengthMeter';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { SwitchIndicator } from '../../../components/SwitchRow';
 import { Touchable } from '../../../components/Touchable';
+import { useNumberFormatter } from '../../../hooks/useNumberFormatter';
 import { createViewStateHook } from '../../../hooks/viewState';
+import { useDirection } from '../../../state/direction';
 import { useAdapters } from '../../../state/services';
 import { layout } from '../../../theme/layout';
 import { useAppTheme } from '../../../theme/theme';
@@ -41,6 +44,8 @@ interface GeneratorSheetProps {
 
 export function GeneratorSheet({ onAccept, onClose }: GeneratorSheetProps) {
   const { t } = useTranslation();
+  const formatNumber = useNumberFormatter();
+  const direction = useDirection();
   const { crypto } = useAdapters();
   const { palette, dark } = useAppTheme();
   const [options, setOptions] = useGeneratorOptions();
@@ -105,21 +110,25 @@ export function GeneratorSheet({ onAccept, onClose }: GeneratorSheetProps) {
       <View>
         <View style={[layout.row, styles.option]}>
           <AppText>{t('generator.length')}</AppText>
-          <Slider
-            aria-label={t('generator.length')}
-            aria-valuenow={options.length}
-            minimumValue={MIN_GENERATED_LENGTH}
-            maximumValue={MAX_GENERATED_LENGTH}
-            step={1}
-            value={options.length}
-            onValueChange={(length) => regeneratePassword({ length: Math.round(length) })}
-            minimumTrackTintColor={palette.primary}
-            maximumTrackTintColor={palette.border}
-            thumbTintColor={dark ? palette.thumb : palette.primary}
-            style={styles.slider}
-          />
-          <AppText variant="title" align="right" style={styles.length}>
-            {options.length}
+          {/* In a browser, the slider follows the pointer only in a left-to-right layout. */}
+          <DirectionView direction="ltr" style={layout.fill}>
+            <Slider
+              inverted={direction === 'rtl'}
+              aria-label={t('generator.length')}
+              aria-valuenow={options.length}
+              minimumValue={MIN_GENERATED_LENGTH}
+              maximumValue={MAX_GENERATED_LENGTH}
+              step={1}
+              value={options.length}
+              onValueChange={(length) => regeneratePassword({ length: Math.round(length) })}
+              minimumTrackTintColor={palette.primary}
+              maximumTrackTintColor={palette.border}
+              thumbTintColor={dark ? palette.thumb : palette.primary}
+              style={styles.slider}
+            />
+          </DirectionView>
+          <AppText variant="title" align="end" style={styles.length}>
+            {formatNumber(options.length)}
           </AppText>
         </View>
         {CHARACTER_SET_NAMES.map(renderSetSwitch)}
@@ -132,6 +141,6 @@ const styles = StyleSheet.create({
   preview: { gap: 4, paddingTop: 10 },
   option: { minHeight: 48, paddingHorizontal: 4 },
   example: { flexGrow: 1 },
-  slider: { flex: 1, height: sizes.touchTarget },
+  slider: { height: sizes.touchTarget },
   length: { minWidth: 24 },
 });
