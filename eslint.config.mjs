@@ -7,6 +7,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 import { importBoundaries } from './scripts/eslint/importBoundaries.mjs';
+import { literalTextProps } from './scripts/eslint/literalTextProps.mjs';
 import { restrictedApis } from './scripts/eslint/restrictedApis.mjs';
 
 const TEST_FILES = ['test/**', '**/__tests__/**'];
@@ -45,9 +46,9 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/**/*.tsx'],
+    files: ['{mobile,wear}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    extends: [i18next.configs['flat/recommended']],
+    extends: [i18next.configs['flat/recommended'], literalTextProps],
   },
   { files: ['**/*.test.{ts,tsx}'], extends: [jest.configs['flat/recommended']] },
   [...importBoundaries, ...restrictedApis].map((config) => ({ ...config, ignores: TEST_FILES })),

@@ -27,5 +27,9 @@ export default defineConfig({
     { name: 'light', use: { colorScheme: 'light', viewport: { width: 390, height: 844 } } },
     { name: 'small', use: { colorScheme: 'dark', viewport: { width: 320, height: 640 } } },
     { name: 'tablet', use: { colorScheme: 'dark', viewport: { width: 1194, height: 834 } } },
+    {
+      name: 'tablet-portrait',
+      use: { colorScheme: 'dark', viewport: { width: 834, height: 1194 } },
+    },
   ],
 });

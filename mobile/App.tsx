@@ -1,21 +1,23 @@
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DirectionView } from './components/DirectionView';
 import { ErrorBoundary, ErrorScreen } from './components/ErrorBoundary';
 import { useStartup } from './hooks/useStartup';
-import { createI18n } from './locales/i18n';
 import { DeviceEffects } from './navigation/DeviceEffects';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StoragePersistenceGate } from './screens/desktop/StoragePersistenceGate';
 import { WindowOwnershipGate } from './screens/desktop/WindowOwnershipGate';
 import type { Adapters } from './state/adapters';
 import { AppearanceProvider } from './state/appearance';
+import { LanguageProvider } from './state/language';
 import { AdaptersContext, ServicesContext } from './state/services';
 import { fontAssets } from './theme/fonts';
+import { layout } from './theme/layout';
 
 interface AppProps {
   adapters: Adapters;
@@ -55,22 +57,23 @@ function Startup({ onReady }: Pick<AppProps, 'onReady'>) {
 }
 
 export function App({ adapters, onReady }: AppProps) {
-  const [i18n] = useState(createI18n);
   return (
     <AdaptersContext value={adapters}>
-      <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <AppearanceProvider>
-                <WindowOwnershipGate>
-                  <Startup onReady={onReady} />
-                </WindowOwnershipGate>
-              </AppearanceProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </I18nextProvider>
+      <LanguageProvider>
+        <DirectionView style={layout.fill}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <AppearanceProvider>
+                  <WindowOwnershipGate>
+                    <Startup onReady={onReady} />
+                  </WindowOwnershipGate>
+                </AppearanceProvider>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </DirectionView>
+      </LanguageProvider>
     </AdaptersContext>
   );
 }

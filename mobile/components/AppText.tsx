@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Platform, type TextProps, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { getFontStyle } from '../theme/fontStyle';
 import { usePalette } from '../theme/theme';
-import type { ColorName } from '../theme/tokens';
-import { type TextVariant, typography } from '../theme/typography';
+import { type ColorName, type TextVariant, typography } from '../theme/tokens';
 
 /** A phone lacks `start` and `end`, and mirrors `left` and `right` instead. A browser does not. */
 const TEXT_ALIGNMENTS = {
@@ -38,6 +38,7 @@ export function AppText({
       {...props}
       style={[
         typography[variant],
+        getFontStyle(typography[variant].fontFamily),
         { color: palette[color], textAlign, writingDirection: 'auto', userSelect: 'none' },
         style,
       ]}

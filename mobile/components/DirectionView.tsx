@@ -4,8 +4,8 @@ import type { TextDirection } from '../../src/ports/layoutDirection';
 import { DirectionContext, useDirection } from '../state/direction';
 
 interface DirectionViewProps extends ViewProps {
-  /** Null keeps the surrounding direction. */
-  direction: TextDirection | null;
+  /** Defaults to the surrounding direction, which at the root is the app's. */
+  direction?: TextDirection | null;
 }
 
 /** Sets the direction of the rows, text alignment and icons inside it. */

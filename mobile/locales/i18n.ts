@@ -3,17 +3,60 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import { formatNumber, localizeDigits } from '../../src/common/numberFormat';
+import type { Language, LanguageCode } from '../../src/language/languages';
 import en from './en.json';
 
-export function createI18n(): i18n {
+interface Translation {
+  [key: string]: string | Translation;
+}
+
+const TRANSLATION_LOADERS: Record<LanguageCode, () => Promise<{ default: Translation }>> = {
+  ar: () => import('./ar.json'),
+  de: () => import('./de.json'),
+  en: () => Promise.resolve({ default: en }),
+  es: () => import('./es.json'),
+  fr: () => import('./fr.json'),
+  hi: () => import('./hi.json'),
+  id: () => import('./id.json'),
+  it: () => import('./it.json'),
+  ja: () => import('./ja.json'),
+  ko: () => import('./ko.json'),
+  'pt-BR': () => import('./pt-BR.json'),
+  ru: () => import('./ru.json'),
+  tr: () => import('./tr.json'),
+  'zh-Hans': () => import('./zh-Hans.json'),
+  'zh-Hant': () => import('./zh-Hant.json'),
+};
+
+/** Digits that are not part of a name, such as AES-256 or iOS 18. */
+const NUMBER = /(?<!AES-|iOS |\d)\d+/g;
+
+/** Arabic is written with other digits in Egypt than in Morocco, so its file has ASCII ones. */
+function localizeNumbers(translation: Translation, locale: string): Translation {
+  return Object.fromEntries(
+    Object.entries(translation).map(([key, value]) => [
+      key,
+      typeof value === 'string'
+        ? value.replace(NUMBER, (digits) => localizeDigits(digits, locale))
+        : localizeNumbers(value, locale),
+    ]),
+  );
+}
+
+export async function loadI18n({ code, locale }: Language): Promise<i18n> {
+  const { default: translation } = await TRANSLATION_LOADERS[code]();
   const instance = createInstance();
-  void instance.init({
-    lng: 'en',
+  await instance.init({
+    lng: code,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
+    resources: {
+      en: { translation: en },
+      [code]: { translation: code === 'ar' ? localizeNumbers(translation, locale) : translation },
+    },
     // React Native renders strings as text, so HTML escaping would only corrupt them.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('number', (value: number) => formatNumber(value, locale));
   return instance;
 }

@@ -10,6 +10,7 @@ import { DecoyPasswordScreen } from '../screens/decoy/DecoyPasswordScreen';
 import { DecoyScreen } from '../screens/decoy/DecoyScreen';
 import { DesktopGuideScreen } from '../screens/desktop/DesktopGuideScreen';
 import { IntimacyFormScreen } from '../screens/intimacy/IntimacyFormScreen';
+import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LockScreen } from '../screens/lock/LockScreen';
 import { RecoveryScreen } from '../screens/lock/RecoveryScreen';
 import { ChangePasswordScreen } from '../screens/me/ChangePasswordScreen';
@@ -45,7 +46,7 @@ import { HomeScreen } from './HomeScreen';
  * `unlocked` routes are stored with the view, so params hold JSON ids and never content.
  */
 export const routeTable = {
-  setup: { Welcome: WelcomeScreen, SetupPassword: SetupPasswordScreen },
+  setup: { Welcome: WelcomeScreen, Language: LanguageScreen, SetupPassword: SetupPasswordScreen },
   locked: { Lock: LockScreen, Recovery: RecoveryScreen },
   unlocked: {
     Home: HomeScreen,
@@ -77,6 +78,7 @@ export const routeTable = {
     SendBook: SendBookScreen,
     ReceiveBook: ReceiveBookScreen,
     ExistingBook: ExistingBookScreen,
+    Language: LanguageScreen,
     Watch: WatchScreen,
     Widget: WidgetScreen,
     DesktopGuide: DesktopGuideScreen,

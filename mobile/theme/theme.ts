@@ -7,8 +7,7 @@ import {
   useTheme,
 } from 'react-native-paper';
 
-import { type Palette, palettes } from './tokens';
-import { fonts } from './typography';
+import { fontFamilies, type Palette, palettes } from './tokens';
 
 interface AppTheme extends MD3Theme {
   palette: Palette;
@@ -24,7 +23,7 @@ function createTheme(
   return {
     ...paperTheme,
     palette,
-    fonts: configureFonts({ config: { fontFamily: fonts.sans.fontFamily, letterSpacing: 0 } }),
+    fonts: configureFonts({ config: { fontFamily: fontFamilies.sans, letterSpacing: 0 } }),
     colors: {
       ...paperTheme.colors,
       background,

@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 export const palettes = {
   dark: {
     background: '#040A14',
@@ -71,6 +73,43 @@ export const sizes = {
   formColumn: 480,
   readingColumn: 680,
 };
+
+/** Each name is a key of `fontAssets`. A weight is a separate family, so styles set no fontWeight. */
+export const fontFamilies = {
+  sans: 'Inter_400Regular',
+  sansMedium: 'Inter_500Medium',
+  sansSemiBold: 'Inter_600SemiBold',
+  serif: 'Newsreader_400Regular',
+  serifItalic: 'Newsreader_400Regular_Italic',
+  serifSemiBold: 'Newsreader_600SemiBold',
+  serifSemiBoldItalic: 'Newsreader_600SemiBold_Italic',
+  monospace: 'JetBrainsMono_500Medium',
+} as const;
+
+export const typography = {
+  wordmark: { fontFamily: fontFamilies.serifSemiBold, fontSize: 44, lineHeight: 52 },
+  display: { fontFamily: fontFamilies.serifSemiBold, fontSize: 34, lineHeight: 40 },
+  heading: { fontFamily: fontFamilies.serifSemiBold, fontSize: 26, lineHeight: 32 },
+  noteTitle: { fontFamily: fontFamilies.serifSemiBold, fontSize: 20, lineHeight: 25 },
+  noteBody: { fontFamily: fontFamilies.serif, fontSize: 19, lineHeight: 29 },
+  figure: { fontFamily: fontFamilies.sansSemiBold, fontSize: 20, lineHeight: 26 },
+  title: { fontFamily: fontFamilies.sansSemiBold, fontSize: 16, lineHeight: 22 },
+  rowTitle: { fontFamily: fontFamilies.sansMedium, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fontFamilies.sans, fontSize: 16, lineHeight: 23 },
+  detail: { fontFamily: fontFamilies.sans, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fontFamilies.sansMedium, fontSize: 14, lineHeight: 20 },
+  labelStrong: { fontFamily: fontFamilies.sansSemiBold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fontFamilies.sansMedium, fontSize: 12, lineHeight: 16 },
+  // The font's programming ligatures would draw "!=" in a password as one sign.
+  secret: {
+    fontFamily: fontFamilies.monospace,
+    fontSize: 17,
+    lineHeight: 24,
+    fontVariant: ['no-contextual'],
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
 
 /** The opacity of an accent colour behind text or an icon of the same colour. */
 const TINT_OPACITY = 0.14;

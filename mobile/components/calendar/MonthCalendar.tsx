@@ -14,7 +14,7 @@ import {
 } from '../../../src/common/calendarDay';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useToday } from '../../hooks/useToday';
-import { useAdapters } from '../../state/services';
+import { useLanguage } from '../../state/language';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -40,7 +40,7 @@ export function MonthCalendar({ month, onChangeMonth, getCell, onPressDay }: Mon
   const { t } = useTranslation();
   const formatDay = useDateFormatter();
   const currentMonth = getMonthOfDay(useToday());
-  const weeks = listWeeksOfMonth(month, useAdapters().deviceLocale.firstWeekday);
+  const weeks = listWeeksOfMonth(month, useLanguage().language.firstWeekday);
   const fullWeek = weeks[1]?.filter((day) => day !== null);
 
   function renderCell(day: CalendarDay | null, columnIndex: number) {

@@ -3,8 +3,9 @@ import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'reac
 
 import { getTextDirection } from '../../../src/language/textDirection';
 import { useDirection } from '../../state/direction';
+import { getFontStyle } from '../../theme/fontStyle';
 import { useAppTheme } from '../../theme/theme';
-import { type TextVariant, typography } from '../../theme/typography';
+import { type TextVariant, typography } from '../../theme/tokens';
 
 /** Keeps the text out of the keyboard's dictionary and stops the OS from altering it. */
 const VERBATIM_PROPS: TextInputProps = {
@@ -56,6 +57,7 @@ export function BareTextInput({
       {...props}
       style={[
         font,
+        getFontStyle(font.fontFamily),
         props.multiline && { lineHeight },
         { color: palette.text },
         styles.input,

@@ -9,6 +9,7 @@ import { PurchaseRow } from '../billing/PurchaseRow';
 import { RestorePurchaseRow } from '../billing/RestorePurchaseRow';
 import { DecoyRow } from '../decoy/DecoyRow';
 import { DesktopGuideRow } from '../desktop/DesktopGuideRow';
+import { LanguageRow } from '../language/LanguageRow';
 import { RecycleBinRow } from '../recycleBin/RecycleBinRow';
 import { TitleSearchRow } from '../titleSearch/TitleSearchRow';
 import { TransferRow } from '../transfer/TransferRow';
@@ -47,6 +48,7 @@ export function MeTab() {
         </RowPanel>
         <SectionHeader title={t('me.deviceSection')} />
         <RowPanel>
+          <LanguageRow />
           <AppearanceRow />
           <WidgetRow />
           <WatchRow />

@@ -12,6 +12,7 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/scaffold/Screen';
 import { layout } from '../../theme/layout';
 import { sizes, spacing } from '../../theme/tokens';
+import { LanguageChip } from '../language/LanguageChip';
 
 const FEATURES = [
   { key: 'onlyPassword', icon: ShieldCheck, color: 'success' },
@@ -27,6 +28,7 @@ export function WelcomeScreen() {
   return (
     <Screen
       maxWidth={sizes.formColumn}
+      actions={<LanguageChip />}
       footer={
         <>
           <Button label={t('welcome.start')} onPress={() => startSetup(false)} />
@@ -75,7 +77,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     gap: spacing.xl,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.xxl,
   },
   wordmark: { marginTop: spacing.lg },
   features: { alignSelf: 'center', maxWidth: '100%', gap: spacing.lg },

@@ -2,8 +2,9 @@ import { Text } from 'react-native';
 
 import { parseSpans } from '../../../../src/notes/markdown/emphasis';
 import { AppText, type AppTextProps } from '../../../components/AppText';
+import { getFontStyle } from '../../../theme/fontStyle';
 import { layout } from '../../../theme/layout';
-import { fonts } from '../../../theme/typography';
+import { fontFamilies } from '../../../theme/tokens';
 
 interface MarkdownTextProps extends Pick<AppTextProps, 'color' | 'role' | 'style'> {
   content: string;
@@ -11,9 +12,9 @@ interface MarkdownTextProps extends Pick<AppTextProps, 'color' | 'role' | 'style
   isItalic?: boolean;
 }
 
-function getFont(isBold: boolean, isItalic: boolean) {
-  if (isBold) return isItalic ? fonts.serifSemiBoldItalic : fonts.serifSemiBold;
-  return isItalic ? fonts.serifItalic : fonts.serif;
+function getFontFamily(isBold: boolean, isItalic: boolean): string {
+  if (isBold) return isItalic ? fontFamilies.serifSemiBoldItalic : fontFamilies.serifSemiBold;
+  return isItalic ? fontFamilies.serifItalic : fontFamilies.serif;
 }
 
 /** One line with its emphasis. Inside italic text, emphasis is set upright. */
@@ -27,7 +28,10 @@ export function MarkdownText({
   return (
     <AppText variant="noteBody" style={[layout.fill, style]} {...textProps}>
       {parseSpans(content).map((span, index) => (
-        <Text key={index} style={getFont(isBold || span.isBold, isItalic !== span.isItalic)}>
+        <Text
+          key={index}
+          style={getFontStyle(getFontFamily(isBold || span.isBold, isItalic !== span.isItalic))}
+        >
           {span.text}
         </Text>
       ))}
