@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getFontStyle } from '../theme/fontStyle';
@@ -11,6 +11,13 @@ const TEXT_ALIGNMENTS = {
   start: Platform.OS === 'web' ? 'start' : 'left',
   center: 'center',
   end: Platform.OS === 'web' ? 'end' : 'right',
+};
+
+/** Titles grow less than body text, as the system's own do, so that a word still fits a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  wordmark: 1.1,
+  display: 1.4,
+  heading: 1.6,
 };
 
 export interface AppTextProps extends Omit<TextProps, 'selectable'> {
@@ -35,13 +42,20 @@ export function AppText({
   const textAlign = TEXT_ALIGNMENTS[align] as TextStyle['textAlign'];
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         typography[variant],
         getFontStyle(typography[variant].fontFamily),
-        { color: palette[color], textAlign, writingDirection: 'auto', userSelect: 'none' },
+        { color: palette[color], textAlign },
+        styles.text,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Without `minWidth`, a browser lets a long word overflow its row.
+  text: { minWidth: 0, writingDirection: 'auto', userSelect: 'none' },
+});

@@ -13,6 +13,8 @@ export interface ListRowProps extends Pick<
   'role' | 'aria-checked' | 'aria-label'
 > {
   title: string;
+  /** Shown opposite the title, or under it when the two do not fit on one line. */
+  value?: string;
   subtitle?: string;
   /** Shown under the subtitle, and never truncated. */
   footer?: ReactNode;
@@ -28,6 +30,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  value,
   subtitle,
   footer,
   leading,
@@ -41,9 +44,16 @@ export function ListRow({
     <>
       {leading}
       <View style={layout.fill}>
-        <AppText variant="rowTitle" numberOfLines={maxLineCount}>
-          {title}
-        </AppText>
+        <View style={[layout.wrap, styles.titleLine]}>
+          <AppText variant="rowTitle" numberOfLines={maxLineCount} style={layout.shrink}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="detail" color="textSecondary" style={layout.shrink}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
         {subtitle ? (
           <AppText variant="detail" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
@@ -69,20 +79,12 @@ export function ListRow({
 }
 
 /** A row that opens something, showing its current value. */
-export function LinkRow({
-  value,
-  ...rowProps
-}: ListRowProps & { value?: string; onPress: () => void }) {
+export function LinkRow(props: ListRowProps & { onPress: () => void }) {
   return (
     <ListRow
-      {...rowProps}
+      {...props}
       trailing={
-        <View style={[layout.row, styles.value]}>
-          {value ? (
-            <AppText variant="detail" color="textSecondary" style={layout.shrink}>
-              {value}
-            </AppText>
-          ) : null}
+        <View style={styles.chevron}>
           <Icon icon={ChevronRight} size={18} />
         </View>
       }
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   action: { flexDirection: 'row', marginEnd: spacing.sm, marginStart: -spacing.sm },
-  value: { maxWidth: '45%', gap: spacing.xs },
+  titleLine: { justifyContent: 'space-between' },
+  chevron: { marginStart: -spacing.sm },
 });

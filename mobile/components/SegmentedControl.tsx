@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   target: { flexGrow: 1, paddingVertical: spacing.xs },
-  segment: { minHeight: 36, paddingHorizontal: spacing.sm, borderRadius: 10 },
+  segment: { minHeight: 36, paddingHorizontal: 6, borderRadius: 10 },
 });

@@ -3,15 +3,11 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import { formatNumber, localizeDigits } from '../../src/common/numberFormat';
+import { formatNumber } from '../../src/common/numberFormat';
 import type { Language, LanguageCode } from '../../src/language/languages';
 import en from './en.json';
 
-interface Translation {
-  [key: string]: string | Translation;
-}
-
-const TRANSLATION_LOADERS: Record<LanguageCode, () => Promise<{ default: Translation }>> = {
+const TRANSLATION_LOADERS: Record<LanguageCode, () => Promise<{ default: object }>> = {
   ar: () => import('./ar.json'),
   de: () => import('./de.json'),
   en: () => Promise.resolve({ default: en }),
@@ -29,31 +25,13 @@ const TRANSLATION_LOADERS: Record<LanguageCode, () => Promise<{ default: Transla
   'zh-Hant': () => import('./zh-Hant.json'),
 };
 
-/** Digits that are not part of a name, such as AES-256 or iOS 18. */
-const NUMBER = /(?<!AES-|iOS |\d)\d+/g;
-
-/** Arabic is written with other digits in Egypt than in Morocco, so its file has ASCII ones. */
-function localizeNumbers(translation: Translation, locale: string): Translation {
-  return Object.fromEntries(
-    Object.entries(translation).map(([key, value]) => [
-      key,
-      typeof value === 'string'
-        ? value.replace(NUMBER, (digits) => localizeDigits(digits, locale))
-        : localizeNumbers(value, locale),
-    ]),
-  );
-}
-
 export async function loadI18n({ code, locale }: Language): Promise<i18n> {
   const { default: translation } = await TRANSLATION_LOADERS[code]();
   const instance = createInstance();
   await instance.init({
     lng: code,
     fallbackLng: 'en',
-    resources: {
-      en: { translation: en },
-      [code]: { translation: code === 'ar' ? localizeNumbers(translation, locale) : translation },
-    },
+    resources: { en: { translation: en }, [code]: { translation } },
     // React Native renders strings as text, so HTML escaping would only corrupt them.
     interpolation: { escapeValue: false },
   });

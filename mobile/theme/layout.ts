@@ -12,6 +12,11 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.md },
 });
 
+/** True at text sizes for which columns of text have to be stacked. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.3;
+}
+
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ToastOptions } from '../../state/toasts';
@@ -9,6 +9,9 @@ import { applyOpacity, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
+/** With less room than this for the text, at the user's text size, the action wraps below it. */
+const MIN_TEXT_WIDTH = 88;
+
 interface ToastProps extends Pick<ToastOptions, 'message' | 'action'> {
   leading: ReactNode;
   detail?: string;
@@ -16,6 +19,7 @@ interface ToastProps extends Pick<ToastOptions, 'message' | 'action'> {
 
 export function Toast({ leading, message, detail, action }: ToastProps) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
   const colors = {
     backgroundColor: palette.surfaceRaised,
@@ -23,9 +27,9 @@ export function Toast({ leading, message, detail, action }: ToastProps) {
     boxShadow: `0 10px 28px ${applyOpacity(palette.shadow, 0.25)}`,
   };
   return (
-    <View style={[layout.row, styles.toast, colors]}>
+    <View style={[layout.wrap, styles.toast, colors]}>
       {leading}
-      <View style={layout.fill}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText role="status" variant={detail ? 'title' : 'label'}>
           {message}
         </AppText>
@@ -36,7 +40,7 @@ export function Toast({ leading, message, detail, action }: ToastProps) {
         ) : null}
       </View>
       {action && (
-        <View style={styles.action}>
+        <View style={[styles.action, { maxWidth: `${40 * fontScale}%` }]}>
           <Button variant="text" {...action} />
         </View>
       )}
@@ -46,7 +50,9 @@ export function Toast({ leading, message, detail, action }: ToastProps) {
 
 const styles = StyleSheet.create({
   toast: {
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.md,
     width: '100%',
     maxWidth: sizes.formColumn,
     minHeight: 60,
@@ -54,5 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.panel,
   },
-  action: { maxWidth: '40%', margin: -spacing.md },
+  text: { flexGrow: 1, flexShrink: 1 },
+  action: { margin: -spacing.md },
 });

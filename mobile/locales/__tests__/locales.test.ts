@@ -80,16 +80,25 @@ it('starts no Arabic text with something that could set it left to right', () =>
   expect(misorderedStrings).toEqual([]);
 });
 
+it('has no fixed digits in Arabic, whose digits depend on the region', () => {
+  // A product name and a card's expiry have ASCII digits everywhere.
+  const stringsWithDigits = [...readStrings('ar')].filter(([, text]) =>
+    /\p{Nd}/u.test(text.replace(/AES-256|iOS 18|09\/29/, '')),
+  );
+
+  expect(stringsWithDigits).toEqual([]);
+});
+
 it('has no key that the source code does not use', () => {
   const sourceCode = readSourceCode();
-  const templatePatterns = [...sourceCode.matchAll(/\bt\(\s*`(.+?)`/g)].map(
+  const templatePatterns = [...sourceCode.matchAll(/\bt\([^`()]*`(\w+\..+?)`/g)].map(
     ([, template]) => new RegExp(`^${template.replace(/\${.+?}/g, '\\w+')}$`),
   );
   const isKeyUsed = (key: string) =>
     sourceCode.includes(`'${key}'`) ||
     templatePatterns.some((pattern) => pattern.test(key)) ||
-    // The watch receives this group whole.
-    key.startsWith('watchApp.');
+    // The watch and the iOS config plugin each take a whole group.
+    /^(watchApp|systemPrompts)\./.test(key);
   const keys = [...english.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
 
   expect(keys.filter((key) => !isKeyUsed(key))).toEqual([]);

@@ -12,7 +12,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RowPanel } from '../../components/Panel';
 import { useNumberFormatter } from '../../hooks/useNumberFormatter';
-import { layout } from '../../theme/layout';
+import { layout, useIsLargeText } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 
 function createCounter(...listNames: (keyof SummaryLists)[]) {
@@ -43,26 +43,28 @@ interface CountsTableProps {
 export function CountsTable({ columns }: CountsTableProps) {
   const { t } = useTranslation();
   const formatNumber = useNumberFormatter();
+  const isLargeText = useIsLargeText();
+  const cellStyle = isLargeText ? styles.largeCell : styles.cell;
   const isEmphasised = (index: number) => index === columns.length - 1;
   return (
     <RowPanel>
-      <View aria-hidden style={[layout.row, styles.row, styles.header]}>
+      <View aria-hidden style={[layout.row, styles.row]}>
         {columns.map(({ title }, index) => (
           <AppText
             key={title}
             variant="caption"
             color={isEmphasised(index) ? 'primary' : 'textSecondary'}
             align="center"
-            style={styles.cell}
+            style={cellStyle}
           >
             {title}
           </AppText>
         ))}
       </View>
       {ROWS.map(({ key, icon, getCount }) => (
-        <View key={key} style={[layout.row, styles.row]}>
+        <View key={key} style={[layout.wrap, styles.row]}>
           <Icon icon={icon} size={18} />
-          <AppText variant="label" style={layout.fill}>
+          <AppText variant="label" style={isLargeText ? styles.largeLabel : layout.fill}>
             {t(`backup.counts.${key}`)}
           </AppText>
           {columns.map(({ title, counts }, index) => (
@@ -75,7 +77,7 @@ export function CountsTable({ columns }: CountsTableProps) {
                 column: title,
                 total: getCount(counts),
               })}
-              style={styles.cell}
+              style={cellStyle}
             >
               <AppText
                 variant={isEmphasised(index) ? 'title' : 'body'}
@@ -93,7 +95,14 @@ export function CountsTable({ columns }: CountsTableProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingStart: spacing.lg, paddingEnd: spacing.sm, paddingVertical: spacing.md },
-  header: { justifyContent: 'flex-end' },
+  row: {
+    justifyContent: 'flex-end',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   cell: { width: '23%' },
+  // The label fills a line, and the counts go under it.
+  largeLabel: { flexGrow: 1, width: '80%' },
+  largeCell: { width: '46%' },
 });

@@ -7,7 +7,7 @@ import { SegmentedBar } from '../../components/SegmentedBar';
 import { Touchable } from '../../components/Touchable';
 import { useDeviceSettings } from '../../hooks/useDeviceSettings';
 import { usePrompts } from '../../state/prompts';
-import { layout } from '../../theme/layout';
+import { layout, useIsLargeText } from '../../theme/layout';
 import { sizes, spacing } from '../../theme/tokens';
 import { useRemainingFreeItemCount } from './useRemainingFreeItemCount';
 
@@ -17,10 +17,11 @@ export function FreeItemsNotice() {
   const { promptPurchase } = usePrompts();
   const { purchased } = useDeviceSettings();
   const remainingCount = useRemainingFreeItemCount();
+  const isLargeText = useIsLargeText();
 
   if (purchased || remainingCount === null) return null;
   return (
-    <Touchable onPress={() => void promptPurchase()} style={[layout.row, styles.notice]}>
+    <Touchable onPress={() => void promptPurchase()} style={[layout.wrap, styles.notice]}>
       <View style={[layout.row, styles.meter]}>
         <SegmentedBar segmentCount={FREE_ITEM_LIMIT} filledCount={remainingCount} />
       </View>
@@ -29,7 +30,11 @@ export function FreeItemsNotice() {
           ? t('paywall.remaining', { count: remainingCount })
           : t('paywall.noneRemaining')}
       </AppText>
-      <AppText variant="label" color="primary" style={styles.action}>
+      <AppText
+        variant="label"
+        color="primary"
+        style={isLargeText ? styles.stackedAction : styles.action}
+      >
         {t('paywall.getUnlimited')}
       </AppText>
     </Touchable>
@@ -45,4 +50,5 @@ const styles = StyleSheet.create({
   },
   meter: { width: 38 },
   action: { maxWidth: '40%' },
+  stackedAction: { width: '100%' },
 });

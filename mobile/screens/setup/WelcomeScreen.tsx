@@ -28,7 +28,6 @@ export function WelcomeScreen() {
   return (
     <Screen
       maxWidth={sizes.formColumn}
-      actions={<LanguageChip />}
       footer={
         <>
           <Button label={t('welcome.start')} onPress={() => startSetup(false)} />
@@ -40,16 +39,13 @@ export function WelcomeScreen() {
         </>
       }
     >
+      <View style={styles.language}>
+        <LanguageChip />
+      </View>
       <View style={styles.content}>
         <View style={layout.stack}>
           <Logo size={116} hasGlow />
-          <AppText
-            role="heading"
-            variant="wordmark"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.wordmark}
-          >
+          <AppText role="heading" variant="wordmark" align="center" style={styles.wordmark}>
             {t('appName')}
           </AppText>
           <AppText color="textSecondary" align="center">
@@ -72,6 +68,7 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  language: { alignItems: 'flex-end', marginTop: -spacing.sm, marginBottom: -spacing.md },
   content: {
     flexGrow: 1,
     justifyContent: 'space-evenly',

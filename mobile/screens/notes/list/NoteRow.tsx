@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDay } from '../../../../src/common/calendarDay';
+import { getTextDirection } from '../../../../src/language/textDirection';
 import { isNoteSealed } from '../../../../src/notes/noteAccess';
 import type { NoteSummary } from '../../../../src/notes/noteList';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import { Icon } from '../../../components/Icon';
 import { PanelSegment } from '../../../components/Panel';
 import { Touchable } from '../../../components/Touchable';
@@ -62,7 +64,10 @@ export const NoteRow = memo(function NoteRow({
             {formatDay(note.date, 'weekdayShort')}
           </AppText>
         </View>
-        <View style={styles.content}>
+        <DirectionView
+          direction={getTextDirection(note.title + note.excerpt)}
+          style={styles.content}
+        >
           <View style={layout.row}>
             <HighlightedText
               variant="noteTitle"
@@ -112,7 +117,7 @@ export const NoteRow = memo(function NoteRow({
               terms={terms}
             />
           )}
-        </View>
+        </DirectionView>
       </Touchable>
     </PanelSegment>
   );
