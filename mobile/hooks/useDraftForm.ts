@@ -82,23 +82,37 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     [form, drafts, draftKey, recordId],
   );
 
-  /** Validates and stores the values. Resolves to true when they were saved. */
-  async function submitForm(): Promise<boolean> {
+  /** Validates and stores the current values. Resolves to true when they were saved. */
+  async function storeValues(): Promise<boolean> {
+    let isSaved = false;
     await form.handleSubmit(
       async (values) => {
         try {
           const { status } = await retryAfterPurchase(() =>
             options.saveValues(recordId, values, draftKey),
           );
-          isFinished.current = status === 'saved';
-          if (isFinished.current) haptics?.playFeedback('success');
+          isSaved = status === 'saved';
         } catch {
           showToast({ message: t('errors.saveFailed'), tone: 'error' });
         }
       },
       () => haptics?.playFeedback('error'),
     )();
-    return isFinished.current;
+    return isSaved;
+  }
+
+  /** Resolves to true when all input is saved, including any that arrived during the save. */
+  async function submitForm(): Promise<boolean> {
+    const submittedJson = JSON.stringify(form.getValues());
+    if (!(await storeValues())) return false;
+    if (JSON.stringify(form.getValues()) !== submittedJson) {
+      // The save deleted the draft, which is needed again if the newer values are refused.
+      drafts.setDraft(draftKey, { recordId, values: form.getValues() });
+      return submitForm();
+    }
+    isFinished.current = true;
+    haptics?.playFeedback('success');
+    return true;
   }
 
   async function discardDraft(): Promise<void> {

@@ -12,6 +12,8 @@ export class TestDisk {
   /** The number of transactions and file writes that will succeed. 0 is a full disk. */
   remainingWriteCount = Infinity;
 
+  private transactionBarrier: Promise<void> | undefined;
+
   readonly files: Files;
 
   constructor(readonly rootDirectory = fs.mkdtempSync(join(tmpdir(), 'latchbook-'))) {
@@ -30,11 +32,19 @@ export class TestDisk {
     return {
       ...database,
       runTransaction: async (statements) => {
+        if (this.transactionBarrier) await this.transactionBarrier;
         this.consumeWrite();
         await database.runTransaction(statements);
       },
     };
   };
+
+  /** Delays every transaction, as a slow disk does, until the returned function is called. */
+  suspendTransactions(): () => void {
+    let resumeTransactions = () => {};
+    this.transactionBarrier = new Promise((resolve) => (resumeTransactions = resolve));
+    return resumeTransactions;
+  }
 
   /** Returns the path of every file, relative to `rootDirectory`. */
   listFilePaths(): string[] {

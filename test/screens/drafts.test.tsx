@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -9,6 +9,7 @@ import {
   pressButton,
   selectTab,
   unlockBook,
+  waitUntilIdle,
 } from '../support/appDriver';
 
 async function startForm(title = 'Half typed') {
@@ -57,6 +58,32 @@ it('starts an empty form after changes were discarded', async () => {
   await pressButton('New password');
 
   expect(screen.getByLabelText('Title').props.value).toBe('');
+});
+
+it('saves text that is typed while a save is in progress', async () => {
+  const device = await startForm();
+  const resumeTransactions = device.disk.suspendTransactions();
+
+  await pressButton('Save');
+  await fillField('Title', 'Fully typed');
+  await act(async () => resumeTransactions());
+  await waitUntilIdle();
+
+  expect(screen.getByText('Fully typed')).toBeOnTheScreen();
+});
+
+it('keeps as a draft an invalid value that is typed while a save is in progress', async () => {
+  const device = await startForm();
+  const resumeTransactions = device.disk.suspendTransactions();
+  await pressButton('Save');
+  await fillField('Title', 'a'.repeat(1_001));
+  await act(async () => resumeTransactions());
+  await waitUntilIdle();
+
+  await leaveAndReturn(device);
+  await unlockBook();
+
+  expect(screen.getByLabelText('Title').props.value).toHaveLength(1_001);
 });
 
 it('reports a failed save and keeps the text', async () => {
