@@ -10,38 +10,40 @@ export function compareSummaries(left: BaseSummary, right: BaseSummary): number 
   return 0;
 }
 
-/** Returns a sorted copy of `list` with `additions`, in O(log n) comparisons per addition. */
-export function insertSummaries<Item extends BaseSummary>(
-  list: readonly Item[],
-  additions: readonly Item[],
-): Item[] {
-  const mergedList = list.concat(additions);
-  const oldestFirst = [...additions].sort((left, right) => compareSummaries(right, left));
-  let endIndex = list.length;
-  let offset = additions.length;
-  for (const addition of oldestFirst) {
-    const index = findPartitionIndex(list, (item) => compareSummaries(item, addition) < 0);
-    mergedList.copyWithin(index + offset, index, endIndex);
-    offset -= 1;
-    mergedList[index + offset] = addition;
-    endIndex = index;
-  }
-  return mergedList;
+function findSortedIndex(list: readonly BaseSummary[], summary: BaseSummary): number {
+  return findPartitionIndex(list, (item) => compareSummaries(item, summary) < 0);
 }
 
-/** Returns a copy of the sorted `list` without `removals`, each of which must be in it. */
-export function removeSummaries<Item extends BaseSummary>(
-  list: readonly Item[],
-  removals: readonly Item[],
-): Item[] {
-  const remainingItems = list.slice();
-  for (const removal of removals) {
-    remainingItems.splice(
-      findPartitionIndex(remainingItems, (item) => compareSummaries(item, removal) < 0),
-      1,
-    );
+/** Inserts `additions` into the sorted `list` in place. Only older items move, each of them once. */
+export function insertSummaries<Item extends BaseSummary>(
+  list: Item[],
+  additions: readonly Item[],
+): void {
+  const insertions = [...additions]
+    .sort((left, right) => compareSummaries(right, left))
+    .map((summary) => ({ summary, index: findSortedIndex(list, summary) }));
+  const [oldestInsertion] = insertions;
+  if (oldestInsertion && insertions.length === 1) {
+    // A save moves nearly the whole list, which `splice` does natively.
+    list.splice(oldestInsertion.index, 0, oldestInsertion.summary);
+    return;
   }
-  return remainingItems;
+
+  let sourceIndex = list.length;
+  for (const addition of additions) list.push(addition);
+  let targetIndex = list.length;
+  for (const { summary, index } of insertions) {
+    while (sourceIndex > index) list[--targetIndex] = list[--sourceIndex] as Item;
+    list[--targetIndex] = summary;
+  }
+}
+
+/** Removes `removals` from the sorted `list` in place. Each of them must be in it. */
+export function removeSummaries<Item extends BaseSummary>(
+  list: Item[],
+  removals: readonly Item[],
+): void {
+  for (const removal of removals) list.splice(findSortedIndex(list, removal), 1);
 }
 
 /** Returns the summaries of a sorted list from `firstDay` through `lastDay`, by binary search. */

@@ -45,7 +45,7 @@ export class RecordStore {
   /** Ids issued by `createRecordId`. They are on no unloaded page, so saving one never waits. */
   private readonly issuedIds = new Set<string>();
   private readonly currentSnapshot = createObservable<RecordSnapshot>({
-    lists: this.index.lists,
+    lists: this.index.getLists(),
     loadStatus: 'loading',
     damagedRecordCount: 0,
   });
@@ -72,7 +72,7 @@ export class RecordStore {
     this.fullLoad ??= this.loadRemainingSlices();
     await this.fullLoad;
     // Reading through the queue rejects after a lock, where the cleared lists would mislead.
-    return this.dependencies.queue.enqueueJob(() => Promise.resolve(this.index.lists));
+    return this.dependencies.queue.enqueueJob(() => Promise.resolve(this.index.getLists()));
   }
 
   createRecordId(): string {
@@ -167,7 +167,7 @@ export class RecordStore {
 
   private async loadAllSummaries(): Promise<SummaryLists> {
     while (this.unloadedPageCount > 0) await this.loadNextSlice();
-    return this.index.lists;
+    return this.index.getLists();
   }
 
   private async findRowId(recordId: string): Promise<number | undefined> {
@@ -226,7 +226,7 @@ export class RecordStore {
   private publishSnapshot(): void {
     const incompleteStatus = this.hasLoadFailed ? 'failed' : 'loading';
     this.currentSnapshot.setValue({
-      lists: this.index.lists,
+      lists: this.index.getLists(),
       loadStatus: this.unloadedPageCount === 0 ? 'loaded' : incompleteStatus,
       damagedRecordCount: this.index.damagedRowIds.size,
     });

@@ -30,8 +30,19 @@ function getListName(summary: Summary): keyof SummaryLists {
 /** The loaded summaries in memory, by record id and as sorted lists. */
 export class SummaryIndex {
   private readonly entries = new Map<string, { rowId: number; summary: Summary }>();
+  /** The lists copied since the last `getLists`. No caller holds them, so they change in place. */
+  private readonly unsharedLists = new Map<keyof SummaryLists, Summary[]>();
+  private lists = EMPTY_LISTS;
+
   readonly damagedRowIds = new Set<number>();
-  lists = EMPTY_LISTS;
+
+  /** The result never changes afterwards. A list keeps its identity until a record in it changes. */
+  getLists(): SummaryLists {
+    if (this.unsharedLists.size > 0)
+      this.lists = { ...this.lists, ...Object.fromEntries(this.unsharedLists) };
+    this.unsharedLists.clear();
+    return this.lists;
+  }
 
   getRowId(recordId: string): number | undefined {
     return this.entries.get(recordId)?.rowId;
@@ -74,17 +85,19 @@ export class SummaryIndex {
 
   clear(): void {
     this.entries.clear();
+    this.unsharedLists.clear();
     this.lists = EMPTY_LISTS;
   }
 
-  /** Replaces only the affected lists, so that the others keep their identity. */
   private updateLists(
     summaries: Summary[],
-    updateList: (list: readonly Summary[], items: Summary[]) => Summary[],
+    updateList: (list: Summary[], items: Summary[]) => void,
   ): void {
     for (const listName of new Set(summaries.map(getListName))) {
       const items = summaries.filter((summary) => getListName(summary) === listName);
-      this.lists = { ...this.lists, [listName]: updateList(this.lists[listName], items) };
+      const list = this.unsharedLists.get(listName) ?? this.lists[listName].slice();
+      updateList(list, items);
+      this.unsharedLists.set(listName, list);
     }
   }
 }

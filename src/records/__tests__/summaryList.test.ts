@@ -24,7 +24,9 @@ function partitionSummaries(summaries) {
 it('inserts summaries in sorted order', () => {
   fc.assert(
     fc.property(summaryArrays.map(partitionSummaries), ({ sorted, selected, sortedRest }) => {
-      expect(insertSummaries(sortedRest, selected)).toEqual(sorted);
+      insertSummaries(sortedRest, selected);
+
+      expect(sortedRest).toEqual(sorted);
     }),
   );
 });
@@ -32,7 +34,9 @@ it('inserts summaries in sorted order', () => {
 it('removes exactly the given summaries', () => {
   fc.assert(
     fc.property(summaryArrays.map(partitionSummaries), ({ sorted, selected, sortedRest }) => {
-      expect(removeSummaries(sorted, selected)).toEqual(sortedRest);
+      removeSummaries(sorted, selected);
+
+      expect(sorted).toEqual(sortedRest);
     }),
   );
 });
