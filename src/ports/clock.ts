@@ -6,8 +6,8 @@ export interface Clock {
   /** Timers ignore wall-clock changes and do not fire while the app is in the background. */
   startTimer(callback: () => void, delayMs: number): CancelTimer;
   /**
-   * Resolves after pending input and rendering. It may not resolve in the background, so a storage
-   * job must never await it.
+   * Lets pending input and rendering run, unless they did in the last few milliseconds. It may not
+   * resolve in the background, so a storage job must never await it.
    */
   yieldToEventLoop(): Promise<void>;
 }

@@ -5,7 +5,7 @@ import type { Clock } from '../ports/clock';
 import type { SummaryOf } from '../records/record';
 import type { SummaryLists } from '../storage/summaryIndex';
 
-const TITLES_PER_SLICE = 250;
+const TITLES_PER_SLICE = 50;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 /** Relative to an exact match, and close to the weight that MiniSearch gives other typos. */
