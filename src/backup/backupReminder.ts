@@ -1,6 +1,7 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
-import { addCalendarDays, type CalendarDay, toCalendarDay } from '../common/calendarDay';
+import { addCalendarDays, type CalendarDay, toLocalDate } from '../common/calendarDay';
 import type { BaseRecord } from '../records/baseRecord';
 import type { Preference } from '../storage/preferenceStore';
 
@@ -22,17 +23,20 @@ interface ReminderState {
 
 /** True when a change made since the last backup, and since the last dismissal, is a month old. */
 export function isBackupReminderDue(
-  records: readonly BaseRecord[],
+  lists: Record<string, readonly BaseRecord[]>,
   { lastBackupAt, dismissedAt, today }: ReminderState,
 ): boolean {
-  let oldestChangeAt: string | null = null;
-  for (const { createdAt, updatedAt } of records) {
-    for (const changedAt of [createdAt, updatedAt]) {
-      const isNew = changedAt > (lastBackupAt ?? '') && changedAt > (dismissedAt ?? '');
-      if (isNew && (oldestChangeAt === null || changedAt < oldestChangeAt))
-        oldestChangeAt = changedAt;
-    }
-  }
-  if (oldestChangeAt === null) return false;
-  return addCalendarDays(toCalendarDay(new Date(oldestChangeAt)), REMINDER_DELAY_DAYS) <= today;
+  const handledAt = [lastBackupAt ?? '', dismissedAt ?? ''].reduce((left, right) =>
+    left > right ? left : right,
+  );
+  const firstRecentDay = addCalendarDays(today, 1 - REMINDER_DELAY_DAYS);
+  const dueBefore = startOfDay(toLocalDate(firstRecentDay)).toISOString();
+  const isDue = (changedAt: string) => changedAt > handledAt && changedAt < dueBefore;
+  // This runs after every write, and reads no record within a month of a backup or a dismissal.
+  return (
+    handledAt < dueBefore &&
+    Object.values(lists).some((list) =>
+      list.some(({ createdAt, updatedAt }) => isDue(createdAt) || isDue(updatedAt)),
+    )
+  );
 }

@@ -16,7 +16,11 @@ export function isFilterEmpty({ isFavouriteOnly, folderId, tag }: NoteFilter): b
   return !isFavouriteOnly && folderId === null && tag === null;
 }
 
-export function filterNotes(notes: readonly NoteSummary[], filter: NoteFilter): NoteSummary[] {
+export function filterNotes(
+  notes: readonly NoteSummary[],
+  filter: NoteFilter,
+): readonly NoteSummary[] {
+  if (isFilterEmpty(filter)) return notes;
   return notes.filter(
     (note) =>
       (!filter.isFavouriteOnly || note.favourite) &&

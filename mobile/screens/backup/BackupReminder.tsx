@@ -8,7 +8,6 @@ import {
   LAST_BACKUP_AT,
   REMINDER_DISMISSED_AT,
 } from '../../../src/backup/backupReminder';
-import { listInventory } from '../../../src/backup/manifest';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -32,7 +31,7 @@ export function BackupReminder() {
     setDismissedAt(new Date(clock.getTimeMs()).toISOString()),
   );
   const isDue = useMemo(
-    () => isBackupReminderDue(listInventory(lists).summaries, { lastBackupAt, dismissedAt, today }),
+    () => isBackupReminderDue(lists, { lastBackupAt, dismissedAt, today }),
     [lists, lastBackupAt, dismissedAt, today],
   );
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Asterisk from 'lucide-react-native/icons/asterisk';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -14,8 +13,10 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { PanelSegment } from '../../components/Panel';
 import type { CreateAction } from '../../components/scaffold/TabBar';
 import { TabScrollView, useTabContentPadding } from '../../components/scaffold/TabScreen';
+import { VirtualList } from '../../components/VirtualList';
 import { useIsRecordOpen } from '../../hooks/useDetailNavigation';
 import { useLocale } from '../../hooks/useLocale';
+import { usePagedList } from '../../hooks/usePagedList';
 import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
 import { CardRow } from './card/CardRow';
 import { DocumentRow } from './document/DocumentRow';
@@ -82,6 +83,7 @@ export function VaultList({ section, query, createAction }: VaultListProps) {
     () => filterVaultItems(sortedItems, query, (type) => t(`document.types.${type}`)),
     [sortedItems, query, t],
   );
+  const pagedList = usePagedList(items);
 
   if (items.length === 0)
     return (
@@ -90,12 +92,10 @@ export function VaultList({ section, query, createAction }: VaultListProps) {
       </TabScrollView>
     );
   return (
-    <FlashList
-      data={items}
+    <VirtualList
+      {...pagedList}
       keyExtractor={(item) => item.id}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       renderItem={({ item, index }) => (
         <VaultRow item={item} isFirst={index === 0} isLast={index === items.length - 1} />

@@ -16,11 +16,14 @@ it.each([
   (_, createdDay, updatedDay, backupDay, dismissedDay, expected) => {
     const record = { createdAt: toTimestamp(createdDay), updatedAt: toTimestamp(updatedDay) };
 
-    const isDue = isBackupReminderDue([record], {
-      lastBackupAt: toTimestamp(backupDay),
-      dismissedAt: toTimestamp(dismissedDay),
-      today: '2027-03-31',
-    });
+    const isDue = isBackupReminderDue(
+      { note: [record] },
+      {
+        lastBackupAt: toTimestamp(backupDay),
+        dismissedAt: toTimestamp(dismissedDay),
+        today: '2027-03-31',
+      },
+    );
 
     expect(isDue).toBe(expected);
   },
@@ -29,5 +32,5 @@ it.each([
 it('never reminds about an empty book', () => {
   const state = { lastBackupAt: null, dismissedAt: null, today: '2027-03-31' };
 
-  expect(isBackupReminderDue([], state)).toBe(false);
+  expect(isBackupReminderDue({ note: [] }, state)).toBe(false);
 });

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,7 +10,9 @@ import { sliceByMonth } from '../../../../src/records/summaryList';
 import { LoadingState } from '../../../components/EmptyState';
 import { useTabContentPadding } from '../../../components/scaffold/TabScreen';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { VirtualList } from '../../../components/VirtualList';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { usePagedList } from '../../../hooks/usePagedList';
 import { useLoadStatus } from '../../../hooks/useSummaries';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/tokens';
@@ -41,6 +43,7 @@ export function NoteList({
   const today = useToday();
   const isLoading = useLoadStatus() === 'loading';
   const contentPadding = useTabContentPadding();
+  const pagedList = usePagedList(notes);
   const listRef = useRef<FlashListRef<NoteSummary>>(null);
   // The results of a new query start from their first row.
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [highlightedTerms]);
@@ -70,14 +73,12 @@ export function NoteList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      data={notes}
+      {...pagedList}
       keyExtractor={(note) => note.id}
       renderItem={({ item, index }) => renderNote(item, index)}
-      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <View style={styles.header}>
