@@ -1,10 +1,9 @@
 import { foldText, truncateText } from '../common/text';
-import { parseBlocks, toPlainText } from './markdown/blocks';
+import { iterateBlocks, toPlainText } from './markdown/blocks';
 import { EXCERPT_LENGTH } from './noteText';
 
 /** Short enough that the match is within two lines of a list row, in full-width scripts too. */
 const LEADING_CONTEXT_LENGTH = 20;
-const SNIPPET_BLOCK_COUNT = 2;
 
 interface TextSegment {
   text: string;
@@ -49,6 +48,8 @@ export function splitAtMatches(text: string, terms: string[]): TextSegment[] {
 }
 
 function findSourceOffset(text: string, foldedOffset: number): number {
+  // Folding keeps the length of most text, which spares mapping each character.
+  if (foldText(text.slice(0, foldedOffset)).length === foldedOffset) return foldedOffset;
   let sourceOffset = 0;
   let foldedLength = 0;
   for (const character of text) {
@@ -59,12 +60,21 @@ function findSourceOffset(text: string, foldedOffset: number): number {
   return sourceOffset;
 }
 
+/** Returns the plain text of the first block that contains `term`, and of the block after it. */
+function findMatchingText(body: string, term: string): string | null {
+  const blocks = iterateBlocks(body);
+  for (const block of blocks) {
+    if (!foldText(block.content).includes(term)) continue;
+    const nextBlock = blocks.next().value;
+    return toPlainText(nextBlock ? [block, nextBlock] : [block]);
+  }
+  return null;
+}
+
 /** Returns an excerpt that starts shortly before the first match of `term`, or null if none. */
 export function createSnippet(body: string, term: string): string | null {
-  const blocks = parseBlocks(body);
-  const blockIndex = blocks.findIndex(({ content }) => foldText(content).includes(term));
-  if (blockIndex === -1) return null;
-  const text = toPlainText(blocks.slice(blockIndex, blockIndex + SNIPPET_BLOCK_COUNT));
+  const text = findMatchingText(body, term);
+  if (text === null) return null;
   const matchOffset = findSourceOffset(text, foldText(text).indexOf(term));
   if (matchOffset <= LEADING_CONTEXT_LENGTH) return truncateText(text, EXCERPT_LENGTH);
   const leadingContext = text

@@ -1,4 +1,4 @@
-import { type CalendarDay, countDaysBetween, toLocalDate } from '../common/calendarDay';
+import { type CalendarDay, countDaysBetween } from '../common/calendarDay';
 import { sliceByDateRange } from '../records/summaryList';
 import { countOccurrences } from './frequency';
 import { isBodyHidden } from './noteAccess';
@@ -50,7 +50,7 @@ function getDayPeriod(time: string): DayPeriod {
 /** Returns the weekday, as one day that falls on it, and the period when most notes were written. */
 function findWritingHabit(notes: NoteSummary[]): { day: CalendarDay; period: DayPeriod } | null {
   const getTimeSlot = ({ createdDate, createdTime }: NoteSummary) =>
-    `${toLocalDate(createdDate).getDay()}/${getDayPeriod(createdTime)}`;
+    `${new Date(createdDate).getUTCDay()}/${getDayPeriod(createdTime)}`;
   const [timeSlot, noteCount = 0] = [...countOccurrences(notes.map(getTimeSlot))][0] ?? [];
   const example = notes.find((note) => getTimeSlot(note) === timeSlot);
   if (!example || noteCount < MIN_HABIT_NOTE_COUNT) return null;

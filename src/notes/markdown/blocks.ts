@@ -1,9 +1,11 @@
 import { truncateText } from '../../common/text';
 import { parseSpans } from './emphasis';
-import { type Line, listLines } from './lines';
+import { getLineAt, type Line } from './lines';
 
 /** Bounds the cost of lexing and laying out one row of the reader. */
 const MAX_BLOCK_LENGTH = 4_000;
+/** Any run of whitespace but a single space, whose replacement would cost a match per word. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
 export interface Block extends Line {
   followsBlankLine: boolean;
@@ -25,15 +27,24 @@ function splitLongLine(line: Line): Line[] {
 }
 
 /**
- * Returns one block for each line that has content, in linear time. Unlike in CommonMark, no line
+ * Yields one block for each line that has content, in linear time. Unlike in CommonMark, no line
  * changes the meaning of another, so an entry keeps the line breaks that were typed.
  */
+export function* iterateBlocks(body: string): Generator<Block, undefined> {
+  let followsBlankLine = false;
+  let offset = 0;
+  while (offset < body.length) {
+    const line = getLineAt(body, offset);
+    for (const part of splitLongLine(line)) {
+      if (part.content !== '') yield { ...part, followsBlankLine };
+      followsBlankLine = part.content === '';
+    }
+    offset = line.end + 1;
+  }
+}
+
 export function parseBlocks(body: string): Block[] {
-  return listLines(body)
-    .flatMap(splitLongLine)
-    .flatMap((line, index, lines) =>
-      line.content === '' ? [] : { ...line, followsBlankLine: lines[index - 1]?.content === '' },
-    );
+  return [...iterateBlocks(body)];
 }
 
 /** Returns the text of `blocks` on one line, without markers. */
@@ -45,5 +56,5 @@ export function toPlainText(blocks: Block[]): string {
         .join(''),
     )
     .join(' ')
-    .replace(/\s+/g, ' ');
+    .replace(IRREGULAR_WHITESPACE, ' ');
 }

@@ -15,16 +15,16 @@ export interface Line extends TextRange {
 }
 
 /** A checkbox marker starts with a bullet marker, so it is tested first. */
-const MARKER_PATTERNS: [LineType, RegExp][] = [
-  ['heading', /^#{1,6} /],
-  ['quote', /^>( |$)/],
-  ['checkbox', /^[-*+] \[[ xX]\]( |$)/],
-  ['bullet', /^[-*+] /],
-  ['numbered', /^\d{1,3}[.)] /],
+const MARKER_PATTERNS: { type: LineType; pattern: RegExp }[] = [
+  { type: 'heading', pattern: /^#{1,6} / },
+  { type: 'quote', pattern: /^>( |$)/ },
+  { type: 'checkbox', pattern: /^[-*+] \[[ xX]\]( |$)/ },
+  { type: 'bullet', pattern: /^[-*+] / },
+  { type: 'numbered', pattern: /^\d{1,3}[.)] / },
 ];
 
 function findMarker(text: string): { type: LineType; marker: string } {
-  for (const [type, pattern] of MARKER_PATTERNS) {
+  for (const { type, pattern } of MARKER_PATTERNS) {
     const marker = pattern.exec(text)?.[0];
     if (marker) return { type, marker };
   }
