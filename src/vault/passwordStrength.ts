@@ -5,8 +5,7 @@ const MAX_SCORED_LENGTH = 40;
 
 let estimator: Promise<ZxcvbnFactory> | undefined;
 
-/** The dictionaries are large, so they load on first use and not on the way to the Lock screen. */
-async function loadEstimator(): Promise<ZxcvbnFactory> {
+async function createEstimator(): Promise<ZxcvbnFactory> {
   const [core, common, english] = await Promise.all([
     import('@zxcvbn-ts/core'),
     import('@zxcvbn-ts/language-common'),
@@ -19,8 +18,13 @@ async function loadEstimator(): Promise<ZxcvbnFactory> {
   });
 }
 
+/** The dictionaries are large, so they load on first use and not on the way to the Lock screen. */
+export function loadStrengthEstimator(): Promise<ZxcvbnFactory> {
+  estimator ??= createEstimator();
+  return estimator;
+}
+
 /** Resolves to zxcvbn's score: 0 is very weak, 4 is very strong. */
 export async function estimatePasswordStrength(password: string): Promise<Score> {
-  estimator ??= loadEstimator();
-  return (await estimator).check(password).score;
+  return (await loadStrengthEstimator()).check(password).score;
 }

@@ -3,7 +3,10 @@ import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { estimatePasswordStrength } from '../../../src/vault/passwordStrength';
+import {
+  estimatePasswordStrength,
+  loadStrengthEstimator,
+} from '../../../src/vault/passwordStrength';
 import { layout } from '../../theme/layout';
 import { spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -14,6 +17,8 @@ const SCORE_COLORS = ['danger', 'danger', 'warning', 'success', 'success'] as co
 function usePasswordScore(password: string): Score | null {
   const deferredPassword = useDeferredValue(password);
   const [score, setScore] = useState<Score | null>(null);
+  // Loading blocks the JavaScript thread, so it runs as the form opens and not at the first key.
+  useEffect(() => void loadStrengthEstimator(), []);
   useEffect(() => {
     if (deferredPassword !== '') void estimatePasswordStrength(deferredPassword).then(setScore);
   }, [deferredPassword]);
