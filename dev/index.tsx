@@ -7,14 +7,16 @@ import { clear } from 'idb-keyval';
 import { App } from '../mobile/App';
 import type { Adapters } from '../mobile/state/adapters';
 import type { Files } from '../src/ports/files';
+import type { Session } from '../src/session/session';
 import { createDevAdapters } from './devAdapters';
 import { DevMenu } from './devMenu';
+import { addLargeBookRecords } from './sample/largeBook';
 import { createSampleBook } from './sample/sampleBook';
 import { SAMPLE_PASSWORD } from './sample/samplePassword';
 import { WatchSimulator } from './watch/WatchSimulator';
 
 // `?sample` creates the sample book, and `?watch` shows the watch. Each `?device=<name>` keeps a
-// book of its own.
+// book of its own. `?sample&records=<count>&seed=<number>` generates a book of that size instead.
 const query = new URLSearchParams(location.search);
 
 async function resetPreview(files: Files, { hasSample }: { hasSample: boolean }) {
@@ -22,6 +24,7 @@ async function resetPreview(files: Files, { hasSample }: { hasSample: boolean })
   await clear();
   localStorage.clear();
   sessionStorage.clear();
+  query.delete('records');
   if (hasSample) query.set('sample', '');
   else query.delete('sample');
   location.assign(`/?${query}`);
@@ -31,6 +34,14 @@ async function resetPreview(files: Files, { hasSample }: { hasSample: boolean })
 function checkOwnership({ windowOwnership }: Adapters): Promise<boolean> {
   const status = windowOwnership?.status;
   return new Promise((resolve) => status?.subscribe(() => resolve(status.getValue() === 'owner')));
+}
+
+function addGeneratedRecords(session: Session) {
+  return addLargeBookRecords(session, {
+    content: 'mixed',
+    recordCount: Number(query.get('records')),
+    seed: Number(query.get('seed') ?? 1),
+  });
 }
 
 async function startPreview() {
@@ -43,7 +54,8 @@ async function startPreview() {
     resetPreview(adapters.files, { hasSample: true }),
   );
 
-  if (query.has('sample') && (await checkOwnership(adapters))) await createSampleBook(adapters);
+  if (query.has('sample') && (await checkOwnership(adapters)))
+    await createSampleBook(adapters, query.has('records') ? addGeneratedRecords : undefined);
   registerRootComponent(() => (
     <WatchSimulator adapters={adapters}>
       <App adapters={adapters} />
