@@ -56,7 +56,7 @@ async function readAndroidProject(directory: string, modulesPath: string): Promi
   };
 }
 
-/** Prebuild edits package.json and writes into native/targets, so it runs on a temporary copy. */
+/** Prebuild would overwrite a developer's ios/ and android/, so it runs on a temporary copy. */
 export async function generateNativeProjects() {
   const directory = mkdtempSync(join(tmpdir(), 'latchbook-prebuild-'));
   const wearDirectory = join(directory, 'wear');
