@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { layout } from '../theme/layout';
+import { layout, useIsLargeText } from '../theme/layout';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,7 +19,9 @@ export interface ListRowProps extends Pick<
   /** Shown under the subtitle, and never truncated. */
   footer?: ReactNode;
   leading?: ReactNode;
-  /** Non-interactive content at the end of the row. */
+  /** An amount or a badge at the end of the row. With large text it goes under the subtitle. */
+  annotation?: ReactNode;
+  /** A non-interactive icon or indicator at the end of the row. */
   trailing?: ReactNode;
   /** A separate control beside the row, such as a copy button. */
   action?: ReactNode;
@@ -34,18 +36,21 @@ export function ListRow({
   subtitle,
   footer,
   leading,
+  annotation,
   trailing,
   action,
   maxLineCount,
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const lineCount = maxLineCount && isLargeText ? maxLineCount * 2 : maxLineCount;
   const content = (
     <>
       {leading}
       <View style={layout.fill}>
         <View style={[layout.wrap, styles.titleLine]}>
-          <AppText variant="rowTitle" numberOfLines={maxLineCount} style={layout.shrink}>
+          <AppText variant="rowTitle" numberOfLines={lineCount} style={layout.shrink}>
             {title}
           </AppText>
           {value ? (
@@ -55,12 +60,14 @@ export function ListRow({
           ) : null}
         </View>
         {subtitle ? (
-          <AppText variant="detail" color="textSecondary" numberOfLines={maxLineCount}>
+          <AppText variant="detail" color="textSecondary" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && <View style={styles.stackedAnnotation}>{annotation}</View>}
         {footer}
       </View>
+      {!isLargeText && annotation ? <View style={styles.annotation}>{annotation}</View> : null}
       {trailing}
     </>
   );
@@ -105,5 +112,7 @@ const styles = StyleSheet.create({
   },
   action: { flexDirection: 'row', marginEnd: spacing.sm, marginStart: -spacing.sm },
   titleLine: { justifyContent: 'space-between' },
+  annotation: { maxWidth: '55%' },
+  stackedAnnotation: { alignItems: 'flex-start' },
   chevron: { marginStart: -spacing.sm },
 });

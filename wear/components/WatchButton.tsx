@@ -18,7 +18,7 @@ export function WatchButton({ icon, color, label, onPress }: WatchButtonProps) {
   return (
     <Touchable onPress={onPress} style={[layout.row, styles.button]}>
       <Icon icon={icon} color={color} size={20} />
-      <AppText variant="title" style={layout.fill}>
+      <AppText variant="title" maxFontSizeMultiplier={1.3} style={layout.fill}>
         {label}
       </AppText>
     </Touchable>

@@ -63,7 +63,7 @@ export function RecentSection() {
         subtitle={subtitle || (title === typeName ? undefined : typeName)}
         maxLineCount={1}
         leading={<IconTile icon={icon} color={color} />}
-        trailing={
+        annotation={
           amountText ? (
             <AppText variant="title" color={amountColor}>
               {amountText}

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CalendarDay } from '../../../src/common/calendarDay';
 import { sliceByDateRange } from '../../../src/records/summaryList';
@@ -41,8 +41,8 @@ function TransactionRow({ transaction, ...segmentProps }: TransactionRowProps) {
         subtitle={subtitle}
         maxLineCount={1}
         leading={<IconTile icon={icon} color={color} />}
-        trailing={
-          <AppText variant="title" color={amountColor} style={styles.amount}>
+        annotation={
+          <AppText variant="title" color={amountColor}>
             {amountText}
           </AppText>
         }
@@ -99,5 +99,3 @@ export function DayTransactions({ day }: { day: CalendarDay }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ amount: { maxWidth: '55%' } });

@@ -21,7 +21,7 @@ export function DocumentRow({ item }: { item: SummaryOf<'document'> }) {
       subtitle={t(`document.types.${item.documentType}`)}
       maxLineCount={2}
       leading={<IconTile {...DOCUMENT_TYPE_ICONS[item.documentType]} />}
-      trailing={
+      annotation={
         status === 'valid' ? (
           <MonospaceText
             aria-hidden
