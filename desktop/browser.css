@@ -34,3 +34,12 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * React Navigation hides a covered route with `display: none`. A list in it then measures each row
+ * as 0 px high and renders all of them, so the route keeps its layout and is only made invisible.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
