@@ -41,7 +41,7 @@ export function InertView({ isInert, ...props }: ViewProps & { isInert: boolean 
   );
 }
 
-/** Moves the focus to the top sheet, and back to the control that was passed to the result. */
+/** Focuses the top sheet, or its opener once none is left. Returns the opener's setter. */
 function useSheetFocus(topSheet: OpenSheet | undefined): (opener: HostInstance) => void {
   const { focusView } = useAdapters();
   const openerRef = useRef<HostInstance>(null);
@@ -57,6 +57,8 @@ function useSheetFocus(topSheet: OpenSheet | undefined): (opener: HostInstance) 
 /** Renders every `Sheet` below it, and makes the content under an open sheet inert. */
 export function SheetHost({ children }: PropsWithChildren) {
   const [sheets, setSheets] = useState<OpenSheet[]>([]);
+  // Portal.Host stacks in reverse the sheets that mount with it, as restored ones do after an unlock.
+  const [portalHost, setPortalHost] = useState<object | null>(null);
   const registerSheet = useCallback((sheet: OpenSheet) => {
     setSheets((current) => [...current, sheet]);
     return () => setSheets((current) => current.filter((other) => other !== sheet));
@@ -66,9 +68,9 @@ export function SheetHost({ children }: PropsWithChildren) {
 
   return (
     <SheetStackContext value={{ coveredSheetIds, registerSheet }}>
-      <Portal.Host>
+      <Portal.Host ref={setPortalHost}>
         <InertView isInert={sheets.length > 0} style={layout.fill}>
-          <PressListenerContext value={setOpener}>{children}</PressListenerContext>
+          <PressListenerContext value={setOpener}>{portalHost && children}</PressListenerContext>
         </InertView>
       </Portal.Host>
     </SheetStackContext>
