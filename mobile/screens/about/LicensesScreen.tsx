@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { PanelSegment } from '../../components/Panel';
 import { useBottomInset } from '../../components/scaffold/BottomBar';
 import { Screen } from '../../components/scaffold/Screen';
+import { VirtualList } from '../../components/VirtualList';
 import licensesByPackage from './licenses.json';
 
 const PACKAGES = Object.entries(licensesByPackage);
@@ -16,7 +16,7 @@ export function LicensesScreen() {
   const paddingBottom = useBottomInset();
   return (
     <Screen title={t('about.licenses')} onBack={navigation.goBack} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={PACKAGES}
         keyExtractor={([name]) => name}
         // No row takes focus, so a keyboard scrolls the list itself.

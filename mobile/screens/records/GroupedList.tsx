@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { LoadingState } from '../../components/EmptyState';
 import { PanelSegment } from '../../components/Panel';
 import { TabScrollView, useTabContentPadding } from '../../components/scaffold/TabScreen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { useIsRecordOpen } from '../../hooks/useDetailNavigation';
 import { useLoadStatus } from '../../hooks/useSummaries';
 import { spacing } from '../../theme/tokens';
@@ -61,13 +61,12 @@ export function GroupedList<Item extends Summary>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       onEndReached={onEndReached}
       ListFooterComponent={isLoading ? LoadingState : null}
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={contentPadding}
     />

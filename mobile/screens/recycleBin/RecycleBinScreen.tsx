@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { PanelSegment } from '../../components/Panel';
 import { useBottomInset } from '../../components/scaffold/BottomBar';
 import { Screen } from '../../components/scaffold/Screen';
+import { VirtualList } from '../../components/VirtualList';
 import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
 import { spacing } from '../../theme/tokens';
 import { useSummaryDescriber } from '../records/useSummaryDescriber';
@@ -63,10 +63,9 @@ export function RecycleBinScreen() {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={<AppText color="textSecondary">{message}</AppText>}
         ListHeaderComponentStyle={{ paddingBottom: spacing.lg }}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue } from 'react';
@@ -13,6 +12,7 @@ import { PanelSegment } from '../../components/Panel';
 import { useBottomInset } from '../../components/scaffold/BottomBar';
 import { Screen } from '../../components/scaffold/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { usePreference } from '../../hooks/usePreference';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { layout } from '../../theme/layout';
@@ -42,12 +42,10 @@ function TitleResults({ query }: { query: string }) {
   return (
     <>
       <SectionHeader title={t('titleSearch.resultCount', { count: results.length })} />
-      <FlashList
+      <VirtualList
         data={results}
         keyExtractor={(summary) => summary.id}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         renderItem={({ item, index }) => (
           <PanelSegment isFirst={index === 0} isLast={index === results.length - 1}>

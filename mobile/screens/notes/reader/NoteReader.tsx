@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import type { RecordOf } from '../../../../src/records/record';
 import { Button } from '../../../components/Button';
 import { useBottomInset } from '../../../components/scaffold/BottomBar';
 import { Screen } from '../../../components/scaffold/Screen';
+import { VirtualList } from '../../../components/VirtualList';
 import { FavouriteButton } from '../FavouriteButton';
 import { createDeleteItem, createLockItem, NoteMenuButton } from '../NoteMenuButton';
 import { MarkdownBlock } from './MarkdownBlock';
@@ -41,11 +41,10 @@ export function NoteReader({ note, onEdit }: NoteReaderProps) {
         </>
       }
     >
-      <FlashList
+      <VirtualList
         data={blocks}
         keyExtractor={(block) => String(block.start)}
         getItemType={(block) => block.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={<NoteHeading note={note} />}
