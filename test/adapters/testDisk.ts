@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { OpenDatabase } from '../../src/ports/database';
+import type { Database, OpenDatabase } from '../../src/ports/database';
 import type { Files } from '../../src/ports/files';
 import { openNodeDatabase } from './nodeDatabase';
 import { createNodeFiles } from './nodeFiles';
@@ -12,6 +12,7 @@ export class TestDisk {
   /** The number of transactions and file writes that will succeed. 0 is a full disk. */
   remainingWriteCount = Infinity;
 
+  private readonly openDatabases = new Set<Database>();
   private transactionBarrier: Promise<void> | undefined;
 
   readonly files: Files;
@@ -29,8 +30,13 @@ export class TestDisk {
 
   readonly openDatabase: OpenDatabase = async (path) => {
     const database = openNodeDatabase(join(this.rootDirectory, path));
+    this.openDatabases.add(database);
     return {
       ...database,
+      close: () => {
+        this.openDatabases.delete(database);
+        return database.close();
+      },
       runTransaction: async (statements) => {
         if (this.transactionBarrier) await this.transactionBarrier;
         this.consumeWrite();
@@ -65,7 +71,9 @@ export class TestDisk {
       .map(([path]) => path);
   }
 
-  deleteAllFiles(): void {
+  /** Closes the connections first: left to the process exit, they exceed Jest's exit timeout. */
+  async deleteAllFiles(): Promise<void> {
+    for (const database of this.openDatabases) await database.close();
     fs.rmSync(this.rootDirectory, { recursive: true, force: true });
   }
 
