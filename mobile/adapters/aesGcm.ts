@@ -1,5 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-
 import { type AesGcm, TAG_LENGTH } from '../../src/ports/crypto';
 
 const ALGORITHM = 'aes-256-gcm';
@@ -31,7 +29,7 @@ export function createAesGcm(cipherModule: CipherModule): AesGcm {
     encrypt(key, nonce, plaintext, associatedData) {
       const cipher = cipherModule.createCipheriv(ALGORITHM, key, nonce, OPTIONS);
       cipher.setAAD(associatedData);
-      return concatBytes(cipher.update(plaintext), cipher.final(), cipher.getAuthTag());
+      return [cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
     },
     decrypt(key, nonce, ciphertext, associatedData) {
       // quick-crypto accepts tags as short as one byte, which could be forged.

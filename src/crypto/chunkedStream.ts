@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
 import type { ByteSink, ByteSource } from '../ports/byteStream';
 import { type Crypto, NONCE_LENGTH, TAG_LENGTH } from '../ports/crypto';
 import { decodeUint32, encodeUint32, UINT32_LENGTH } from './uint32';
@@ -71,10 +73,10 @@ export class StreamEncryptor implements ByteSink {
   private async writeFrame(isLast: boolean): Promise<void> {
     const { crypto, key, header } = this.parameters;
     const chunk = this.buffer.subarray(0, this.bufferedLength);
-    const ciphertext = crypto.encrypt(key, buildNonce(this.chunkIndex++, isLast), chunk, header);
+    const prefix = encodeUint32(chunk.length + (isLast ? LAST_CHUNK_FLAG : 0));
+    const parts = crypto.encrypt(key, buildNonce(this.chunkIndex++, isLast), chunk, header);
     this.bufferedLength = 0;
-    await this.sink.writeBytes(encodeUint32(chunk.length + (isLast ? LAST_CHUNK_FLAG : 0)));
-    await this.sink.writeBytes(ciphertext);
+    await this.sink.writeBytes(concatBytes(prefix, ...parts));
   }
 }
 

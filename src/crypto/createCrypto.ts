@@ -8,7 +8,7 @@ export function createCrypto(primitives: CryptoPrimitives): Crypto {
     ...primitives,
     seal(key, plaintext, associatedData) {
       const nonce = primitives.getRandomBytes(NONCE_LENGTH);
-      return concatBytes(nonce, primitives.encrypt(key, nonce, plaintext, associatedData));
+      return concatBytes(nonce, ...primitives.encrypt(key, nonce, plaintext, associatedData));
     },
     open(key, envelope, associatedData) {
       if (envelope.length < NONCE_LENGTH + TAG_LENGTH) return null;

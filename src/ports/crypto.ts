@@ -10,12 +10,13 @@ export const TAG_LENGTH = 16;
 
 /** AES-256-GCM with a caller-supplied nonce. `ciphertext` ends with the 16-byte tag. */
 export interface AesGcm {
+  /** Returns `ciphertext` in parts, so that a caller adds its own prefix with a single copy. */
   encrypt(
     key: Uint8Array,
     nonce: Uint8Array,
     plaintext: Uint8Array,
     associatedData: Uint8Array,
-  ): Uint8Array;
+  ): Uint8Array[];
   /** Returns null when authentication fails. */
   decrypt(
     key: Uint8Array,

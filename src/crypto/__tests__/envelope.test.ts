@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 
 import { createNodeCrypto } from '../../../test/adapters/nodeCrypto';
@@ -11,14 +11,14 @@ const associatedData = encodeUtf8('context');
 
 describe('Crypto envelopes', () => {
   it('matches the NIST CAVS gcmEncryptExtIV256 vector', () => {
-    const ciphertext = crypto.encrypt(
+    const parts = crypto.encrypt(
       hexToBytes('92e11dcdaa866f5ce790fd24501f92509aacf4cb8b1339d50c9c1240935dd08b'),
       hexToBytes('ac93a1a6145299bde902f21a'),
       hexToBytes('2d71bcfa914e4ac045b2aa60955fad24'),
       hexToBytes('1e0889016f67601c8ebea4943bc23ad6'),
     );
 
-    expect(bytesToHex(ciphertext)).toBe(
+    expect(bytesToHex(concatBytes(...parts))).toBe(
       '8995ae2e6df3dbf96fac7b7137bae67feca5aa77d51d4a0a14d9c51e1da474ab',
     );
   });
