@@ -5,6 +5,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import type { SearchableSummary } from '../../../src/search/titleIndex';
 import { TITLE_SEARCH_PREFERENCE } from '../../../src/search/titleSearchPreference';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
@@ -13,6 +14,7 @@ import { useBottomInset } from '../../components/scaffold/BottomBar';
 import { Screen } from '../../components/scaffold/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { VirtualList } from '../../components/VirtualList';
+import { usePagedList } from '../../hooks/usePagedList';
 import { usePreference } from '../../hooks/usePreference';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { layout } from '../../theme/layout';
@@ -20,6 +22,28 @@ import { spacing } from '../../theme/tokens';
 import { TitleResultRow } from './TitleResultRow';
 import { useTitleQuery } from './useTitleQuery';
 import { useTitleResults } from './useTitleResults';
+
+function ResultList({ results }: { results: SearchableSummary[] }) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const pagedList = usePagedList(results);
+  return (
+    <>
+      <SectionHeader title={t('titleSearch.resultCount', { count: results.length })} />
+      <VirtualList
+        {...pagedList}
+        keyExtractor={(summary) => summary.id}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item, index }) => (
+          <PanelSegment isFirst={index === 0} isLast={index === results.length - 1}>
+            <TitleResultRow summary={item} />
+          </PanelSegment>
+        )}
+      />
+    </>
+  );
+}
 
 function TitleResults({ query }: { query: string }) {
   const { t } = useTranslation();
@@ -39,22 +63,7 @@ function TitleResults({ query }: { query: string }) {
         />
       </ScrollView>
     );
-  return (
-    <>
-      <SectionHeader title={t('titleSearch.resultCount', { count: results.length })} />
-      <VirtualList
-        data={results}
-        keyExtractor={(summary) => summary.id}
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom }}
-        renderItem={({ item, index }) => (
-          <PanelSegment isFirst={index === 0} isLast={index === results.length - 1}>
-            <TitleResultRow summary={item} />
-          </PanelSegment>
-        )}
-      />
-    </>
-  );
+  return <ResultList results={results} />;
 }
 
 export function TitleSearchScreen() {
