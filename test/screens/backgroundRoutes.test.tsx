@@ -51,6 +51,7 @@ const UNLOCKED_CASES: Record<keyof typeof routeTable.unlocked, RouteCase> = {
   DecoyPassword: { isGated: true },
   TitleSearch: { fieldLabel: 'Search all titles' },
   About: {},
+  Language: {},
   Licenses: {},
   Backup: {},
   CreateBackup: { isGated: true },
@@ -69,6 +70,7 @@ const UNLOCKED_CASES: Record<keyof typeof routeTable.unlocked, RouteCase> = {
 /** Credentials are never drafted, so the text typed into `fieldLabel` must be dropped. */
 const CLOSED_CASES = {
   Welcome: {},
+  Language: { buttonName: /English/ },
   SetupPassword: { buttonName: 'Start a new book', fieldLabel: 'Password' },
   Lock: { fieldLabel: 'Password' },
   Recovery: { buttonName: 'Forgot password?', fieldLabel: 'Recovery code' },
@@ -79,7 +81,7 @@ const { setup, locked, unlocked } = routeTable;
 const screensByRoute = { ...setup, ...locked, ...unlocked };
 
 it('has a case for every route', () => {
-  const caseNames = Object.keys({ ...CLOSED_CASES, ...UNLOCKED_CASES });
+  const caseNames = [CLOSED_CASES, UNLOCKED_CASES].flatMap(Object.keys);
 
   expect(caseNames.sort()).toEqual(Object.values(routeTable).flatMap(Object.keys).sort());
 });
