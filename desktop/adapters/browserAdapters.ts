@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { systemClock } from '../../mobile/adapters/clock';
-import { getDeviceLocale } from '../../mobile/adapters/deviceLocale';
 import type { Adapters } from '../../mobile/state/adapters';
 import { KDF_PARAMETERS } from '../../src/crypto/keyDerivation';
 import { browserBackupFiles } from './backupFiles';
 import { browserClipboard } from './clipboard';
 import { browserCrypto } from './crypto';
+import { getBrowserLocale } from './deviceLocale';
 import { interceptFieldCopies } from './fieldCopies';
 import { focusBrowserView } from './focus';
 import { createKeyboardShortcuts } from './keyboardShortcuts';
@@ -24,7 +24,7 @@ export function createBrowserAdapters(rootName: string): Adapters {
     clipboard: browserClipboard,
     clock: systemClock,
     crypto: browserCrypto,
-    deviceLocale: getDeviceLocale(),
+    deviceLocale: getBrowserLocale(),
     fieldCopies: interceptFieldCopies(),
     flagStorage: AsyncStorage,
     focusView: focusBrowserView,

@@ -10,10 +10,10 @@ type CaptureScreen = (name: string) => Promise<void>;
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
 const WALKS = [
-  { code: 'de', options: { locale: 'de-DE', ...SMALL_PHONE } },
-  { code: 'ru', options: { locale: 'ru-RU', ...SMALL_PHONE } },
-  { code: 'ar', options: { locale: 'ar-EG' } },
-  { code: 'ja', options: { locale: 'ja-JP' } },
+  { code: 'de', weekdays: 'MDMDFSS', options: { locale: 'de-DE', ...SMALL_PHONE } },
+  { code: 'ru', weekdays: 'ПВСЧПСВ', options: { locale: 'ru-RU', ...SMALL_PHONE } },
+  { code: 'ar', weekdays: 'سحنثرخج', options: { locale: 'ar-EG' } },
+  { code: 'ja', weekdays: '日月火水木金土', options: { locale: 'ja-JP' } },
 ];
 
 function readStrings(code: string): Strings {
@@ -53,7 +53,7 @@ async function walkRecords(app: AppDriver, strings: Strings, captureScreen: Capt
   await captureScreen('spending');
 }
 
-for (const { code, options } of WALKS) {
+for (const { code, weekdays, options } of WALKS) {
   test.describe(() => {
     test.use(options);
 
@@ -67,6 +67,7 @@ for (const { code, options } of WALKS) {
 
       await walkNotes(app, strings, captureScreen);
       await walkRecords(app, strings, captureScreen);
+      await expect(app.getText(weekdays)).toBeVisible();
       await app.selectTab(strings.tabs.me);
       await captureScreen('me');
       await walkVault(app, strings, captureScreen);
