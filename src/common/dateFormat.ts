@@ -36,8 +36,12 @@ function getFormatter(style: keyof typeof STYLE_OPTIONS, locale: string): Intl.D
   return formatter;
 }
 
+/** These styles serve as headings, and many languages write months and weekdays in lower case. */
+const CAPITALIZED_STYLES: DateStyle[] = ['monthYear', 'weekdayDayMonth', 'weekdayDayMonthYear'];
+
 export function formatDay(day: CalendarDay, style: DateStyle, locale: string): string {
-  return getFormatter(style, locale).format(new Date(`${day}T12:00:00Z`));
+  const text = getFormatter(style, locale).format(new Date(`${day}T12:00:00Z`));
+  return CAPITALIZED_STYLES.includes(style) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** `time` is `HH:mm`. */
