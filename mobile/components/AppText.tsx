@@ -4,20 +4,13 @@ import { Text } from 'react-native-paper';
 
 import { getFontStyle } from '../theme/fontStyle';
 import { usePalette } from '../theme/theme';
-import { type ColorName, type TextVariant, typography } from '../theme/tokens';
+import { type ColorName, maxFontScales, type TextVariant, typography } from '../theme/tokens';
 
 /** A phone lacks `start` and `end`, and mirrors `left` and `right` instead. A browser does not. */
 const TEXT_ALIGNMENTS = {
   start: Platform.OS === 'web' ? 'start' : 'left',
   center: 'center',
   end: Platform.OS === 'web' ? 'end' : 'right',
-};
-
-/** Titles grow less than body text, as the system's own do, so that a word still fits a line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  wordmark: 1.1,
-  display: 1.4,
-  heading: 1.6,
 };
 
 export interface AppTextProps extends Omit<TextProps, 'selectable'> {
@@ -42,7 +35,7 @@ export function AppText({
   const textAlign = TEXT_ALIGNMENTS[align] as TextStyle['textAlign'];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
         typography[variant],

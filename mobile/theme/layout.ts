@@ -17,6 +17,10 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > 1.3;
 }
 
+export function useIsSmallPhone(): boolean {
+  return useWindowDimensions().width <= sizes.smallPhoneWidth;
+}
+
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
 }

@@ -68,6 +68,8 @@ export const radii = { tile: 12, field: 14, panel: 20, sheet: 28, pill: 999 };
 export const sizes = {
   touchTarget: 44,
   control: 54,
+  /** Up to this window width, crowded rows use smaller type and margins. */
+  smallPhoneWidth: 350,
   /** From this window width the tab bar becomes a sidebar. */
   wideBreakpoint: 900,
   formColumn: 480,
@@ -110,6 +112,14 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Titles grow less than body text, as the system's own do, so that a word still fits a line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  wordmark: 1.1,
+  display: 1.3,
+  heading: 1.5,
+  noteTitle: 1.7,
+};
 
 /** The opacity of an accent colour behind text or an icon of the same colour. */
 const TINT_OPACITY = 0.14;

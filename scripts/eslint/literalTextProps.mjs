@@ -1,6 +1,9 @@
 /** The names of props and options whose value is shown or spoken. */
 const TEXT_NAME = '/(label|title|message|detail|description|hint|placeholder)$/i';
-const WORDS = 'Literal[value=/[a-z]/i]';
+const WORDS = [
+  'Literal[value=/[a-z]/i]',
+  'TemplateLiteral > TemplateElement[value.cooked=/[a-z]/i]',
+];
 
 const TEXT_HOLDERS = [
   `JSXAttribute[name.name=${TEXT_NAME}]`,
@@ -8,11 +11,10 @@ const TEXT_HOLDERS = [
   `Property[key.name=${TEXT_NAME}]`,
   'JSXElement > JSXExpressionContainer',
 ];
-const LITERAL_VALUES = [
-  WORDS,
-  `:matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
-  'TemplateLiteral > TemplateElement[value.cooked=/[a-z]/i]',
-];
+const LITERAL_VALUES = WORDS.flatMap((words) => [
+  words,
+  `:matches(ConditionalExpression, LogicalExpression) > ${words}`,
+]);
 const SELECTOR = TEXT_HOLDERS.flatMap((holder) =>
   LITERAL_VALUES.map((value) => `${holder} > ${value}`),
 ).join(', ');

@@ -63,7 +63,7 @@ export function MonthCalendar({ month, onChangeMonth, getCell, onPressDay }: Mon
   return (
     <View>
       <View style={styles.header}>
-        <AppText role="heading" variant="title" style={layout.fill}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={layout.fill}>
           {formatDay(`${month}-01`, 'monthYear')}
         </AppText>
         {month !== currentMonth && (
@@ -92,6 +92,7 @@ export function MonthCalendar({ month, onChangeMonth, getCell, onPressDay }: Mon
             variant="caption"
             color="textSecondary"
             align="center"
+            maxFontSizeMultiplier={1.5}
             style={layout.fill}
           >
             {formatDay(day, 'weekdayNarrow')}

@@ -5,7 +5,7 @@ import { getTextDirection } from '../../../src/language/textDirection';
 import { useDirection } from '../../state/direction';
 import { getFontStyle } from '../../theme/fontStyle';
 import { useAppTheme } from '../../theme/theme';
-import { type TextVariant, typography } from '../../theme/tokens';
+import { maxFontScales, type TextVariant, typography } from '../../theme/tokens';
 
 /** Keeps the text out of the keyboard's dictionary and stops the OS from altering it. */
 const VERBATIM_PROPS: TextInputProps = {
@@ -50,6 +50,7 @@ export function BareTextInput({
       textContentType="none"
       importantForAutofill="no"
       keyboardAppearance={dark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.primary}
       textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { layout } from '../../theme/layout';
+import { layout, useIsSmallPhone } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { applyOpacity, sizes, spacing } from '../../theme/tokens';
 import { Icon } from '../Icon';
@@ -39,10 +39,11 @@ function Scrim() {
 
 export function TabBar({ createAction }: { createAction: CreateAction }) {
   const palette = usePalette();
+  const isSmallPhone = useIsSmallPhone();
   return (
     <View style={styles.overlay}>
       <Scrim />
-      <BottomBar style={styles.bar}>
+      <BottomBar style={[styles.bar, isSmallPhone && styles.smallPhoneBar]}>
         <View
           style={[styles.tabs, { backgroundColor: palette.surface, borderColor: palette.border }]}
         >
@@ -85,6 +86,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.formColumn,
     paddingHorizontal: spacing.lg,
   },
+  smallPhoneBar: { paddingHorizontal: spacing.sm },
   tabs: { flex: 1, padding: 6, borderWidth: 1, borderRadius: 24 },
   createButton: { width: 60, borderRadius: 24 },
 });

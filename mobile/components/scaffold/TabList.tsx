@@ -54,6 +54,7 @@ export function TabList({ isVertical }: { isVertical?: boolean }) {
               variant={isVertical ? 'rowTitle' : 'caption'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
               {t(`tabs.${tabName}`)}

@@ -9,7 +9,7 @@ import { useKeyboardShortcut } from '../../hooks/useKeyboardShortcut';
 import { useLoadStatus } from '../../hooks/useSummaries';
 import { useServices } from '../../state/services';
 import { useSessionSelector } from '../../state/sessionStore';
-import { layout, useIsWideLayout } from '../../theme/layout';
+import { layout, useIsSmallPhone, useIsWideLayout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ScreenBackground } from '../Glow';
@@ -42,6 +42,7 @@ export function TabScreen({ title, actions, createAction, children }: TabScreenP
   const { t } = useTranslation();
   const { sessionManager } = useServices();
   const isWide = useIsWideLayout();
+  const isSmallPhone = useIsSmallPhone();
   useKeyboardShortcut('new', createAction.onPress);
   return (
     <ScreenBackground>
@@ -50,8 +51,9 @@ export function TabScreen({ title, actions, createAction, children }: TabScreenP
           <View style={layout.row}>
             <AppText
               role="heading"
-              variant="display"
+              variant={isSmallPhone ? 'heading' : 'display'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
               style={styles.title}
             >

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ToastOptions } from '../../state/toasts';
-import { layout } from '../../theme/layout';
+import { layout, useIsSmallPhone } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { applyOpacity, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -20,6 +20,7 @@ interface ToastProps extends Pick<ToastOptions, 'message' | 'action'> {
 export function Toast({ leading, message, detail, action }: ToastProps) {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const titleVariant = useIsSmallPhone() ? 'labelStrong' : 'title';
   useAnnouncement(message);
   const colors = {
     backgroundColor: palette.surfaceRaised,
@@ -30,7 +31,7 @@ export function Toast({ leading, message, detail, action }: ToastProps) {
     <View style={[layout.wrap, styles.toast, colors]}>
       {leading}
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <AppText role="status" variant={detail ? 'title' : 'label'}>
+        <AppText role="status" variant={detail ? titleVariant : 'label'}>
           {message}
         </AppText>
         {detail ? (

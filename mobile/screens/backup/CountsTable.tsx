@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
     paddingVertical: spacing.md,
   },
-  cell: { width: '23%' },
+  cell: { width: '28%', marginHorizontal: -6 },
   // The label fills a line, and the counts go under it.
   largeLabel: { flexGrow: 1, width: '80%' },
   largeCell: { width: '46%' },

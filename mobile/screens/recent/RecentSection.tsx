@@ -61,7 +61,7 @@ export function RecentSection() {
         aria-label={joinPhrases([title, typeName, amountText, subtitle])}
         title={title}
         subtitle={subtitle || (title === typeName ? undefined : typeName)}
-        maxLineCount={1}
+        maxLineCount={2}
         leading={<IconTile icon={icon} color={color} />}
         annotation={
           amountText ? (

@@ -39,7 +39,7 @@ function TransactionRow({ transaction, ...segmentProps }: TransactionRowProps) {
       <ListRow
         title={title}
         subtitle={subtitle}
-        maxLineCount={1}
+        maxLineCount={2}
         leading={<IconTile icon={icon} color={color} />}
         annotation={
           <AppText variant="title" color={amountColor}>

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CurrencyTotal } from '../../../src/spending/totals';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
+import { useIsSmallPhone } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { useAmountFormatter } from './useAmountFormatter';
 import { useDefaultCurrency } from './useDefaultCurrency';
 
 /** Three amounts of this length fit side by side on a phone in the large type. */
 const MAX_LARGE_TEXT_LENGTH = 8;
-const MAX_SMALL_PHONE_WIDTH = 350;
 
 /** Income, expenses and net, with one line per currency. */
 export function MonthTotals({ totals }: { totals: CurrencyTotal[] }) {
@@ -43,8 +43,7 @@ export function MonthTotals({ totals }: { totals: CurrencyTotal[] }) {
   const hasLongText = columns.some(({ amounts }) =>
     amounts.some((text) => text.length > MAX_LARGE_TEXT_LENGTH),
   );
-  const longTextVariant =
-    useWindowDimensions().width > MAX_SMALL_PHONE_WIDTH ? 'title' : 'labelStrong';
+  const longTextVariant = useIsSmallPhone() ? 'labelStrong' : 'title';
 
   return (
     <Panel style={styles.panel}>

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   wideCell: { minHeight: 62, paddingVertical: spacing.md },
-  amount: { letterSpacing: -0.2 },
+  amount: { maxWidth: '100%', letterSpacing: -0.2 },
   dot: {
     position: 'absolute',
     top: 5,

@@ -9,7 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { DirectionView } from '../../../components/DirectionView';
 import { MonospaceText } from '../../../components/secret/MonospaceText';
 import { useToday } from '../../../hooks/useToday';
-import { layout } from '../../../theme/layout';
+import { layout, useIsLargeText } from '../../../theme/layout';
 import { usePalette } from '../../../theme/theme';
 import { applyOpacity, cardColors, radii, spacing } from '../../../theme/tokens';
 import { ExpiryBadge } from '../ExpiryBadge';
@@ -36,6 +36,7 @@ export function BankCard({
   const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   return (
     <DirectionView direction="ltr" style={styles.card}>
       <CardBackground colorIndex={colorIndex} />
@@ -48,8 +49,8 @@ export function BankCard({
       />
       <View style={styles.minHeightSpacer} />
       <View style={styles.content}>
-        <View style={[layout.row, styles.header]}>
-          <AppText variant="title" numberOfLines={2} style={[styles.text, layout.fill]}>
+        <View style={[isLargeText ? styles.stackedHeader : layout.row, styles.header]}>
+          <AppText variant="title" numberOfLines={2} style={[styles.text, layout.shrink]}>
             {bankName}
           </AppText>
           {expiryMonth && <ExpiryBadge isOnCard status={getCardExpiryStatus(expiryMonth, today)} />}
@@ -59,7 +60,12 @@ export function BankCard({
           {maskCardNumber(lastDigits)}
         </MonospaceText>
         <View style={layout.row}>
-          <AppText variant="label" numberOfLines={1} style={[styles.text, styles.holder]}>
+          <AppText
+            variant="label"
+            numberOfLines={isLargeText ? 2 : 1}
+            maxFontSizeMultiplier={1.7}
+            style={[styles.text, styles.holder]}
+          >
             {holder}
           </AppText>
           <MonospaceText style={[styles.text, styles.expiry]}>
@@ -84,7 +90,8 @@ const styles = StyleSheet.create({
   // Percentage padding follows the width. Unlike `aspectRatio`, it lets large text grow the card.
   minHeightSpacer: { paddingTop: `${100 / CARD_ASPECT_RATIO}%` },
   content: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, padding: 20 },
-  header: { minHeight: 24 },
+  header: { justifyContent: 'space-between', minHeight: 24 },
+  stackedHeader: { alignItems: 'flex-start' },
   text: { color: cardColors.text },
   number: { fontSize: 21, lineHeight: 28 },
   holder: { flex: 1, letterSpacing: 0.8, textTransform: 'uppercase' },

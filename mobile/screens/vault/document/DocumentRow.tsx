@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { SummaryOf } from '../../../../src/records/record';
 import { getDocumentExpiryStatus } from '../../../../src/vault/expiry';
@@ -7,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { MonospaceText } from '../../../components/secret/MonospaceText';
 import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useToday } from '../../../hooks/useToday';
-import { typography } from '../../../theme/tokens';
+import { spacing, typography } from '../../../theme/tokens';
 import { ExpiryBadge } from '../ExpiryBadge';
 import { DOCUMENT_TYPE_ICONS } from './documentTypes';
 
@@ -22,7 +23,7 @@ export function DocumentRow({ item }: { item: SummaryOf<'document'> }) {
       maxLineCount={2}
       leading={<IconTile {...DOCUMENT_TYPE_ICONS[item.documentType]} />}
       annotation={
-        status === 'valid' ? (
+        status === 'valid' && (
           <MonospaceText
             aria-hidden
             color="textSecondary"
@@ -30,11 +31,18 @@ export function DocumentRow({ item }: { item: SummaryOf<'document'> }) {
           >
             {item.maskedNumber}
           </MonospaceText>
-        ) : (
-          <ExpiryBadge status={status} />
+        )
+      }
+      footer={
+        status !== 'valid' && (
+          <View style={styles.badge}>
+            <ExpiryBadge status={status} />
+          </View>
         )
       }
       onPress={() => openDetail('DocumentDetail', { recordId: item.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignItems: 'flex-start', marginTop: spacing.xs } });
