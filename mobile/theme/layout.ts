@@ -21,6 +21,12 @@ export function useIsSmallPhone(): boolean {
   return useWindowDimensions().width <= sizes.smallPhoneWidth;
 }
 
+/** True in either orientation. */
+export function useIsTablet(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= sizes.tabletShortSide;
+}
+
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
 }

@@ -70,6 +70,7 @@ export const sizes = {
   control: 54,
   /** Up to this window width, crowded rows use smaller type and margins. */
   smallPhoneWidth: 350,
+  tabletShortSide: 600,
   /** From this window width the tab bar becomes a sidebar. */
   wideBreakpoint: 900,
   formColumn: 480,

@@ -50,6 +50,7 @@ export function DatePickerSheet({
     const unselectedVariant = day === today ? 'outlined' : 'plain';
     return {
       content: <DayCircle day={day} variant={day === value ? 'filled' : unselectedVariant} />,
+      description: day === value ? t('spending.selectedDay') : undefined,
       isDisabled: day < (minDay ?? day) || day > (maxDay ?? day),
     };
   }

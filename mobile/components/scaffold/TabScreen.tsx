@@ -101,6 +101,13 @@ export function TabScrollView({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  title: { flex: 1, paddingStart: spacing.xs, paddingTop: spacing.xs },
+  // A single line is clipped to its box, and Arabic and Hindi need a taller one than the row.
+  title: {
+    flex: 1,
+    paddingStart: spacing.xs,
+    paddingTop: spacing.xs,
+    lineHeight: 56,
+    marginVertical: -spacing.sm,
+  },
   scrollContent: { flexGrow: 1, gap: spacing.md },
 });

@@ -26,7 +26,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardShortcut } from '../../hooks/useKeyboardShortcut';
 import { ToastOffsetContext } from '../../state/toasts';
-import { layout, useIsWideLayout } from '../../theme/layout';
+import { layout, useIsTablet, useIsWideLayout } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { applyOpacity, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -86,11 +86,12 @@ function SheetSurface({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const isTablet = useIsTablet();
+  const isDialog = useIsWideLayout() || isTablet;
   const sheetId = useId();
   const headerRef = useRef<View>(null);
   const { coveredSheetIds, registerSheet } = useSheetStack();
-  const { gesture, slideStyle } = useSlideGesture(onClose, isWide ? spacing.xl : ENTRY_OFFSET);
+  const { gesture, slideStyle } = useSlideGesture(onClose, isDialog ? spacing.xl : ENTRY_OFFSET);
   useLayoutEffect(() => registerSheet({ sheetId, headerRef }), [registerSheet, sheetId]);
   const registerToastOffset = use(ToastOffsetContext);
   useLayoutEffect(() => registerToastOffset?.('top'), [registerToastOffset]);
@@ -110,7 +111,11 @@ function SheetSurface({
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, isWide && layout.center, { paddingTop: insets.top + spacing.xl }]}
+        style={[
+          styles.container,
+          isDialog && layout.center,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
       >
         <Animated.View
           role="dialog"
@@ -118,12 +123,12 @@ function SheetSurface({
           onAccessibilityEscape={onClose}
           style={[
             styles.surface,
-            isWide && styles.dialog,
+            isDialog && styles.dialog,
             isFullScreen && styles.fullScreen,
             {
               backgroundColor: palette.surface,
               borderColor: palette.border,
-              paddingBottom: isWide ? spacing.lg : Math.max(insets.bottom, spacing.lg),
+              paddingBottom: isDialog ? spacing.lg : Math.max(insets.bottom, spacing.lg),
             },
             slideStyle,
           ]}
@@ -139,7 +144,7 @@ function SheetSurface({
               <View
                 style={[
                   styles.handle,
-                  !isWide && { backgroundColor: applyOpacity(palette.textSecondary, 0.4) },
+                  !isDialog && { backgroundColor: applyOpacity(palette.textSecondary, 0.4) },
                 ]}
               />
               {!isTitleHidden && <AppText variant="heading">{title}</AppText>}
@@ -161,7 +166,7 @@ function SheetSurface({
 }
 
 /**
- * A bottom sheet, or a centred dialog in the wide layout, shown while it is mounted. Its children
+ * A bottom sheet, or a centred dialog on a large screen, shown while it is mounted. Its children
  * render in a portal one pass later, so the state of a text input must live in a child component.
  */
 export function Sheet(props: SheetProps) {

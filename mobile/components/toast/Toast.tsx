@@ -31,7 +31,8 @@ export function Toast({ leading, message, detail, action }: ToastProps) {
     <View style={[layout.wrap, styles.toast, colors]}>
       {leading}
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <AppText role="status" variant={detail ? titleVariant : 'label'}>
+        {/* A browser announces an inserted alert, but not an inserted status. */}
+        <AppText role="alert" variant={detail ? titleVariant : 'label'}>
           {message}
         </AppText>
         {detail ? (
