@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/ports/clock';
 
 /** React Native fires a timer no sooner than the next frame, so a yield per slice would idle. */
-const YIELD_INTERVAL_MS = 6;
+const YIELD_INTERVAL_MS = 8;
 
 let lastYieldMs = -Infinity;
 

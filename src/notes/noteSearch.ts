@@ -57,7 +57,10 @@ function matchNote(note: NoteSummary, body: string, terms: string[]): NoteSummar
   const [bodyTerm] = terms
     .filter((term) => foldedBody.includes(term))
     .sort((left, right) => right.length - left.length);
-  const snippet = bodyTerm && createSnippet(body, bodyTerm);
+  if (!bodyTerm) return note;
+  // Folding keeps line feeds, so the lines before the match are skipped without parsing them.
+  const lineIndex = foldedBody.slice(0, foldedBody.indexOf(bodyTerm)).split('\n').length - 1;
+  const snippet = createSnippet(body.split('\n').slice(lineIndex).join('\n'), bodyTerm);
   return snippet ? { ...note, excerpt: snippet } : note;
 }
 

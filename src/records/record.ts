@@ -19,7 +19,7 @@ import {
 } from './transaction';
 
 /** Increment when any summary changes: pages of another version are rebuilt from their records. */
-export const SUMMARY_VERSION = 1;
+export const SUMMARY_VERSION = 2;
 
 export const recordSchema = z.discriminatedUnion('type', [
   noteSchema,

@@ -28,6 +28,12 @@ it.each([
   expect(await searchNotes(await createSearch([overrides], query))).toHaveLength(expectedCount);
 });
 
+it('takes the snippet from the line of the match and the next one', async () => {
+  const search = await createSearch([{ body: 'Größe\n\n- Café day\n\nNext\nLast' }], 'cafe');
+
+  expect(await searchNotes(search)).toMatchObject([{ excerpt: 'Café day Next' }]);
+});
+
 it('finds a locked note by its title, without a snippet', async () => {
   const search = await createSearch(
     [{ title: 'Secret', body: 'secret words', locked: true }],

@@ -9,6 +9,10 @@ it('does not split an emoji at the end of an excerpt', () => {
   expect(createExcerpt(`${'a'.repeat(139)}🌊`)).toBe(`${'a'.repeat(139)}…`);
 });
 
+it('counts a full-width character as two in an excerpt', () => {
+  expect(createExcerpt('海'.repeat(100))).toBe(`${'海'.repeat(70)}…`);
+});
+
 it.each([{ locked: true }, { capsuleOpenAt: '2028-01-01' }])(
   'gives a note with %j no excerpt',
   (protection) => {
