@@ -1,12 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout, useIsLargeText } from '../theme/layout';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** With less room than this for the text, at the user's text size, the annotation wraps below it. */
+const MIN_TEXT_WIDTH = 96;
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -19,7 +22,7 @@ export interface ListRowProps extends Pick<
   /** Shown under the subtitle, and never truncated. */
   footer?: ReactNode;
   leading?: ReactNode;
-  /** An amount or a badge at the end of the row. With large text it goes under the subtitle. */
+  /** An amount or a number at the end of the row. */
   annotation?: ReactNode;
   /** A non-interactive icon or indicator at the end of the row. */
   trailing?: ReactNode;
@@ -45,29 +48,31 @@ export function ListRow({
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const lineCount = maxLineCount && isLargeText ? maxLineCount * 2 : maxLineCount;
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
-      <View style={layout.fill}>
-        <View style={[layout.wrap, styles.titleLine]}>
-          <AppText variant="rowTitle" numberOfLines={lineCount} style={layout.shrink}>
-            {title}
-          </AppText>
-          {value ? (
-            <AppText variant="detail" color="textSecondary" style={layout.shrink}>
-              {value}
+      <View style={[layout.fill, layout.wrap]}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <View style={[layout.wrap, styles.titleLine]}>
+            <AppText variant="rowTitle" numberOfLines={lineCount} style={layout.shrink}>
+              {title}
+            </AppText>
+            {value ? (
+              <AppText variant="detail" color="textSecondary" style={layout.shrink}>
+                {value}
+              </AppText>
+            ) : null}
+          </View>
+          {subtitle ? (
+            <AppText variant="detail" color="textSecondary" numberOfLines={lineCount}>
+              {subtitle}
             </AppText>
           ) : null}
+          {footer}
         </View>
-        {subtitle ? (
-          <AppText variant="detail" color="textSecondary" numberOfLines={lineCount}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {isLargeText && <View style={styles.stackedAnnotation}>{annotation}</View>}
-        {footer}
+        {annotation ? <View style={layout.shrink}>{annotation}</View> : null}
       </View>
-      {!isLargeText && annotation ? <View style={styles.annotation}>{annotation}</View> : null}
       {trailing}
     </>
   );
@@ -87,13 +92,17 @@ export function ListRow({
 
 /** A row that opens something, showing its current value. */
 export function LinkRow(props: ListRowProps & { onPress: () => void }) {
+  // Large text needs the chevron's room.
+  const hasChevron = !useIsLargeText();
   return (
     <ListRow
       {...props}
       trailing={
-        <View style={styles.chevron}>
-          <Icon icon={ChevronRight} size={18} />
-        </View>
+        hasChevron && (
+          <View style={styles.chevron}>
+            <Icon icon={ChevronRight} size={18} />
+          </View>
+        )
       }
     />
   );
@@ -112,7 +121,6 @@ const styles = StyleSheet.create({
   },
   action: { flexDirection: 'row', marginEnd: spacing.sm, marginStart: -spacing.sm },
   titleLine: { justifyContent: 'space-between' },
-  annotation: { maxWidth: '55%' },
-  stackedAnnotation: { alignItems: 'flex-start' },
+  text: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginStart: -spacing.sm },
 });

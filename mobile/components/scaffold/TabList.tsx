@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TAB_NAMES, type TabName, useActiveTab } from '../../hooks/useActiveTab';
 import { useDetailNavigation } from '../../hooks/useDetailNavigation';
-import { layout } from '../../theme/layout';
+import { layout, useIsSmallPhone } from '../../theme/layout';
 import { usePalette } from '../../theme/theme';
 import { applyOpacity, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -25,6 +25,7 @@ const TAB_ICONS = {
 export function TabList({ isVertical }: { isVertical?: boolean }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isSmallPhone = useIsSmallPhone();
   const [activeTab, setActiveTab] = useActiveTab();
   const { closeDetail } = useDetailNavigation();
 
@@ -54,8 +55,7 @@ export function TabList({ isVertical }: { isVertical?: boolean }) {
               variant={isVertical ? 'rowTitle' : 'caption'}
               color={color}
               numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={isSmallPhone ? 1.1 : 1.3}
             >
               {t(`tabs.${tabName}`)}
             </AppText>

@@ -53,8 +53,7 @@ export function TabScreen({ title, actions, createAction, children }: TabScreenP
               role="heading"
               variant={isSmallPhone ? 'heading' : 'display'}
               numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={isSmallPhone ? 1 : 1.2}
               style={styles.title}
             >
               {title}
