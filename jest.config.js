@@ -37,7 +37,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '2GB',
+  // A worker with a larger heap spends its time collecting garbage, and exits too slowly.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedConfig,

@@ -33,7 +33,8 @@ async function openTransferAction(name, { purchased = true } = {}) {
 async function showCode() {
   const { device, peer } = await openTransferAction(/^Send this book/);
   await submitPassword(TEST_PASSWORD, 'Continue');
-  const { code } = decodeTransferCode((await screen.findByText(CODE_PATTERN)).props.children);
+  const [, codeText] = (await screen.findByText(CODE_PATTERN)).props.children;
+  const { code } = decodeTransferCode(codeText);
   const { transport } = peer.device;
   const runReceiver = () =>
     act(() => receiveBook(peer.session, { ...buildImportOptions(peer), transport, code }));

@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../mobile/components/Icon';
 import { Touchable } from '../../mobile/components/Touchable';
+import { useAndroidBackButton } from '../../mobile/hooks/useAndroidBackButton';
 import { layout } from '../../mobile/theme/layout';
 import { sizes } from '../../mobile/theme/tokens';
 import { useLabels } from '../labels';
-import { useBackHandler } from '../useBackHandler';
 
 const BUTTON_SIZE = 28;
 
 /** A back button beside `children`, in the narrow top of a round screen. */
 export function BackHeader({ onBack, children }: PropsWithChildren<{ onBack: () => void }>) {
   const labels = useLabels();
-  useBackHandler(onBack);
+  useAndroidBackButton(onBack);
   return (
     <View style={[layout.center, styles.header]}>
       <Touchable

@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useAndroidBackButton } from '../../mobile/hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../mobile/hooks/useAnnouncement';
 import type { Clock } from '../../src/ports/clock';
 import type { Haptics } from '../../src/ports/haptics';
 import { Message } from '../components/Message';
 import { useLabels } from '../labels';
-import { useBackHandler } from '../useBackHandler';
 
 const SUCCESS_DURATION_MS = 4_000;
 
@@ -28,7 +28,7 @@ export function OutcomeScreen({ outcome, clock, haptics, onClose }: OutcomeScree
   const closeScreen = useEffectEvent(onClose);
 
   useAnnouncement(title);
-  useBackHandler(onClose);
+  useAndroidBackButton(onClose);
   useEffect(() => {
     haptics?.playFeedback(isSuccess ? 'success' : 'error');
     return isSuccess ? clock.startTimer(() => closeScreen(), SUCCESS_DURATION_MS) : undefined;

@@ -3,27 +3,19 @@ import {
   type ReactNode,
   use,
   useEffect,
-  useEffectEvent,
   useId,
   useLayoutEffect,
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useKeyboardShortcut } from '../../hooks/useKeyboardShortcut';
 import { ToastOffsetContext } from '../../state/toasts';
 import { layout, useIsTablet, useIsWideLayout } from '../../theme/layout';
@@ -60,19 +52,6 @@ function useSlideGesture(onDismiss: () => void, initialOffset: number) {
     gesture,
     slideStyle: useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] })),
   };
-}
-
-/** The newest listener runs first, so the back button closes the top sheet. */
-function useAndroidBackButton(onBack: () => void): void {
-  const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
-    return () => subscription.remove();
-  }, []);
 }
 
 function SheetSurface({

@@ -11,8 +11,9 @@ import { useSessionAction } from '../../hooks/useSessionAction';
 import { useAdapters, useSession } from '../../state/services';
 import { sizes } from '../../theme/tokens';
 
-interface RecoveryCheckStepProps extends Pick<ScreenProps, 'headerContent' | 'onBack'> {
+interface RecoveryCheckStepProps extends Pick<ScreenProps, 'headerContent'> {
   words: string[];
+  onBack: () => void;
   onConfirmed?: () => void;
 }
 
@@ -22,6 +23,8 @@ export function RecoveryCheckStep({ words, onConfirmed, ...screenProps }: Recove
   const session = useSession();
   const [wordIndexes] = useState(() => pickCheckWordIndexes(crypto));
   const form = useForm({ defaultValues: { answers: wordIndexes.map(() => '') } });
+
+  useAndroidBackButton(screenProps.onBack);
 
   const [submitAnswers, isPending] = useSessionAction(() =>
     form.handleSubmit(async () => {
