@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../theme/layout';
+import { layout, useIsSmallPhone } from '../theme/layout';
 import { usePalette } from '../theme/theme';
-import { applyOpacity, type ColorName, radii, spacing } from '../theme/tokens';
+import { applyOpacity, type ColorName, radii, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -21,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   color = 'primary',
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
+  const isSmallPhone = useIsSmallPhone();
   return (
     <View
       role="tablist"
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
     >
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
+        const labelVariant = isSelected ? 'labelStrong' : 'label';
         return (
           <Touchable
             key={value}
@@ -44,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
               ]}
             >
               <AppText
-                variant={isSelected ? 'labelStrong' : 'label'}
+                variant={isSmallPhone ? 'caption' : labelVariant}
                 color={isSelected ? color : 'textSecondary'}
               >
                 {label}
@@ -66,5 +68,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   target: { flexGrow: 1, paddingVertical: spacing.xs },
-  segment: { minHeight: 36, paddingHorizontal: 6, borderRadius: 10 },
+  segment: {
+    minWidth: sizes.touchTarget,
+    minHeight: 36,
+    paddingHorizontal: spacing.xs,
+    borderRadius: 10,
+  },
 });

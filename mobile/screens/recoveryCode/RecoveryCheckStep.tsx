@@ -7,6 +7,7 @@ import { confirmRecoveryCode } from '../../../src/session/recovery';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Screen, type ScreenProps } from '../../components/scaffold/Screen';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { useAdapters, useSession } from '../../state/services';
 import { sizes } from '../../theme/tokens';
