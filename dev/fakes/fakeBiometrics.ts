@@ -2,7 +2,7 @@ import type { BiometricKeyResult, Biometrics } from '../../src/ports/biometrics'
 
 export const BIOMETRIC_OUTCOMES = ['success', 'cancelled', 'keyLost', 'unavailable'] as const;
 
-export interface KeyStore {
+interface KeyStore {
   readKey(): Promise<Uint8Array | undefined>;
   writeKey(key: Uint8Array | undefined): Promise<void>;
 }

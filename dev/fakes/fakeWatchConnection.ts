@@ -2,7 +2,7 @@ import type { WatchLink, WatchLinkEvent } from '../../src/ports/watch';
 import type { WatchClientAdapters } from '../../src/watch/watchClient';
 
 /** `replyLost`: the phone handles each request, but the watch never learns that it did. */
-export type ConnectionMode = 'connected' | 'disconnected' | 'replyLost';
+type ConnectionMode = 'connected' | 'disconnected' | 'replyLost';
 
 /** A plain object in tests, and `sessionStorage` in the preview, where it survives a reload. */
 type Disk = Record<string, string>;

@@ -5,7 +5,7 @@ import { useSessionSelector } from '../state/sessionStore';
 
 type Routes = ReactNavigation.RootParamList;
 
-export type RouteArguments = {
+type RouteArguments = {
   [Name in keyof Routes]: undefined extends Routes[Name]
     ? [name: Name, params?: Routes[Name]]
     : [name: Name, params: Routes[Name]];

@@ -15,7 +15,7 @@ export const SIGNATURE_LENGTH = MAGIC_LENGTH + UINT32_LENGTH;
 
 type Magic = 'LATCHBAK' | 'LATCHNET';
 
-export class NewerFormatError extends Error {
+class NewerFormatError extends Error {
   override name = 'NewerFormatError';
 }
 

@@ -9,10 +9,10 @@ export const CLEAR_TIMEOUT_MS = 30_000;
 
 type GuardAdapters = Pick<CoreAdapters, 'clipboard' | 'clock' | 'crypto' | 'lifecycle'>;
 
-export type CopyResult = { status: 'copied' } | { status: 'failed' };
+type CopyResult = { status: 'copied' } | { status: 'failed' };
 
 /** `deferred`: the clipboard could not be read or cleared, and the next focus retries. */
-export type ClearResult = { status: 'cleared' | 'alreadyGone' | 'deferred' };
+type ClearResult = { status: 'cleared' | 'alreadyGone' | 'deferred' };
 
 interface GuardedCopy {
   textHash: string;

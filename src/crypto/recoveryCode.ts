@@ -5,14 +5,14 @@ import { foldText, normalizeDigits } from '../common/text';
 import { getRandomIndex, type RandomSource } from './random';
 
 export const RECOVERY_ENTROPY_LENGTH = 32;
-export const RECOVERY_WORD_COUNT = 24;
+const RECOVERY_WORD_COUNT = 24;
 const CHECK_WORD_COUNT = 3;
 const MAX_SUGGESTION_COUNT = 4;
 
 /** Whitespace, ASCII digits and punctuation, and the punctuation of other keyboards. */
 const WORD_SEPARATORS = /[\s!-@[-`{-~\u00a1-\u00bf\u060c\u061b\u2000-\u206f\u3001\u3002]+/;
 
-export type RecoveryCodeResult =
+type RecoveryCodeResult =
   | { status: 'valid'; entropy: Uint8Array }
   /** `position` counts from 1, as the words are numbered on screen. */
   | { status: 'unknownWord'; position: number }

@@ -6,7 +6,7 @@ import { padJson } from './padding';
 import { createRandomId } from './random';
 
 /** The credential that wraps a data key. `parent` is the space that created this decoy. */
-export type KeySlot = 'password' | 'recovery' | 'biometrics' | 'parent';
+type KeySlot = 'password' | 'recovery' | 'biometrics' | 'parent';
 
 /** Thrown by work that reaches a session's key or storage after the lock. */
 export class SessionLockedError extends Error {

@@ -11,7 +11,7 @@ interface Period {
 }
 
 /** From one period start up to the next. */
-export interface Cycle {
+interface Cycle {
   startDate: CalendarDay;
   lengthDays: number;
 }

@@ -1,5 +1,5 @@
 import { foldText } from '../common/text';
-import { countOccurrences } from './frequency';
+import { countOccurrences } from '../common/frequency';
 
 export const MAX_TAG_LENGTH = 60;
 

@@ -1,6 +1,6 @@
 import { type CalendarDay, countDaysBetween } from '../common/calendarDay';
 import { sliceByDateRange } from '../records/summaryList';
-import { countOccurrences } from './frequency';
+import { countOccurrences } from '../common/frequency';
 import { isBodyHidden } from './noteAccess';
 import { groupByDay, type NoteSummary } from './noteList';
 import { countTags } from './tags';

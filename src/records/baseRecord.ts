@@ -5,7 +5,7 @@ import { ID_PATTERN } from '../crypto/random';
 
 /** Limits in UTF-16 code units. Lowering one would make stored backups fail validation. */
 export const MAX_LINE_LENGTH = 1_000;
-export const MAX_PARAGRAPH_LENGTH = 20_000;
+const MAX_PARAGRAPH_LENGTH = 20_000;
 
 export const idSchema = z.string().regex(ID_PATTERN);
 export const calendarDaySchema = z.iso.date();

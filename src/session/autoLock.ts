@@ -5,7 +5,7 @@ import type { LifecycleEvent } from '../ports/lifecycle';
 const MAX_SUSPENSION_MS = 60_000;
 
 /** After `locked`, the caller discards `value` and deletes any temporary file that it names. */
-export interface SuspendedCallResult<Value> {
+interface SuspendedCallResult<Value> {
   status: 'completed' | 'locked';
   value: Value;
 }

@@ -6,7 +6,7 @@ import { CLEARED_LOCKOUT } from './lockout';
 import { canOpenAnySpace, runWithPasswordKeys } from './passwordKeys';
 import { assertValidPassword } from './passwordRules';
 
-export type ChangePasswordResult = { status: 'changed' } | { status: 'matchesDecoy' };
+type ChangePasswordResult = { status: 'changed' } | { status: 'matchesDecoy' };
 
 /**
  * Rewraps the data key under `newPassword`. The caller has verified the current password or the

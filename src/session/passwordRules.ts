@@ -1,7 +1,7 @@
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 1_000;
 
-export type PasswordProblem = 'tooShort' | 'tooLong';
+type PasswordProblem = 'tooShort' | 'tooLong';
 
 /** Lengths count code points after NFC normalisation. Passwords are never trimmed. */
 export function findPasswordProblem(password: string): PasswordProblem | null {

@@ -16,10 +16,10 @@ import { Session } from './session';
 
 type Unlocked = { status: 'unlocked'; session: Session };
 
-export type SessionState = { status: 'setup' } | { status: 'locked' } | Unlocked;
+type SessionState = { status: 'setup' } | { status: 'locked' } | Unlocked;
 
 /** `interrupted`: the app locked, or was unlocked by another credential, during the check. */
-export type UnlockResult<Failure = never> = Unlocked | { status: 'interrupted' } | Failure;
+type UnlockResult<Failure = never> = Unlocked | { status: 'interrupted' } | Failure;
 
 type RecoveryFailure = { status: 'unknownCode' } | { status: 'matchesDecoy' };
 

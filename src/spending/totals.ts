@@ -1,4 +1,5 @@
 import type { CalendarDay, CalendarMonth } from '../common/calendarDay';
+import { countOccurrences } from '../common/frequency';
 import type { SummaryOf } from '../records/record';
 import { sliceByDateRange, sliceByMonth } from '../records/summaryList';
 
@@ -26,11 +27,7 @@ export function getSignedAmount({
 
 /** Returns the currencies of `transactions`, the most frequent first. */
 export function listCurrencies(transactions: readonly TransactionSummary[]): string[] {
-  const counts = new Map<string, number>();
-  for (const { currency } of transactions) counts.set(currency, (counts.get(currency) ?? 0) + 1);
-  return [...counts]
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-    .map(([currency]) => currency);
+  return [...countOccurrences(transactions.map(({ currency }) => currency)).keys()];
 }
 
 /** Returns one total per currency, in the order of `listCurrencies`. */

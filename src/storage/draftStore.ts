@@ -6,7 +6,7 @@ import type { StorageQueue } from './storageQueue';
 
 const WRITE_DELAY_MS = 750;
 
-export type DraftWriteStatus = 'pending' | 'written' | 'failed';
+type DraftWriteStatus = 'pending' | 'written' | 'failed';
 
 /**
  * Unsaved form values and the current screen. Reads come from memory; a change reaches the disk

@@ -10,7 +10,7 @@ import { getCardReminderTime, hasUpcomingReminder } from './expiry';
 /** iOS keeps 64 notifications for the whole app, which a space shares with its decoy. */
 const MAX_REMINDER_COUNT = 32;
 
-export interface ReminderContext {
+interface ReminderContext {
   notifications: Notifications;
   permissions: Permissions;
   content: Pick<ScheduledNotification, 'title' | 'channelName'>;

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countOccurrences } from '../../../../src/notes/frequency';
+import { countOccurrences } from '../../../../src/common/frequency';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
