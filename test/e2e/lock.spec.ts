@@ -75,6 +75,23 @@ test('walks through setup, lockout and recovery', async ({ app, page }) => {
   await expect(app.getText('Write your first entry')).toBeVisible();
 });
 
+test('puts the confirmation after the last recovery word on a short screen', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openSampleBook();
+  await app.selectTab('Me');
+  await app.pressButton('New recovery code');
+  await app.fillField('Password', SAMPLE_PASSWORD);
+  await app.pressButton('Continue');
+
+  const lastWord = await page.getByRole('group', { name: /^Word 24: / }).boundingBox();
+  const button = await page.getByRole('button', { name: 'I wrote it down' }).boundingBox();
+
+  expect(button.y).toBeGreaterThan(lastWord.y + lastWord.height);
+});
+
 test('changes the password and the recovery code in Me', async ({ app }) => {
   await app.openSampleBook();
   await app.selectTab('Me');

@@ -53,7 +53,6 @@ export function RecoveryWordsStep({ words, onContinue, ...screenProps }: Recover
       title={t('recoveryCode.title')}
       subtitle={t('recoveryCode.message')}
       maxWidth={sizes.formColumn}
-      footer={<Button label={t('recoveryCode.written')} onPress={onContinue} />}
     >
       <Panel>
         <DirectionView direction="ltr" style={styles.columns}>
@@ -62,11 +61,16 @@ export function RecoveryWordsStep({ words, onContinue, ...screenProps }: Recover
         </DirectionView>
       </Panel>
       <Notice icon={PencilLine} message={t('recoveryCode.advice')} />
+      {/* Not a fixed footer: on a short screen that would hide the last words. */}
+      <View style={styles.action}>
+        <Button label={t('recoveryCode.written')} onPress={onContinue} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { marginTop: 'auto' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexGrow: 1, gap: 9 },
   position: { minWidth: 18 },
