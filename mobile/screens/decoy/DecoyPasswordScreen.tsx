@@ -4,11 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { setDecoyPassword } from '../../../src/session/decoy';
-import { Button } from '../../components/Button';
-import { NewPasswordFields } from '../../components/form/NewPasswordFields';
 import { Notice } from '../../components/Notice';
+import { NewPasswordScreen } from '../../components/scaffold/NewPasswordScreen';
 import { PasswordGate } from '../../components/scaffold/PasswordGate';
-import { Screen } from '../../components/scaffold/Screen';
 import { useNewPasswordForm } from '../../hooks/useNewPasswordForm';
 import { useAdapters, useSession } from '../../state/services';
 import { useToasts } from '../../state/toasts';
@@ -31,22 +29,14 @@ function DecoyPasswordForm() {
   });
 
   return (
-    <Screen
+    <NewPasswordScreen
       title={t(isNewDecoy ? 'decoy.create' : 'decoy.change')}
       subtitle={t(isNewDecoy ? 'decoy.createMessage' : 'decoy.changeMessage')}
-      onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('common.save')}
-          shortcut="save"
-          isLoading={passwordForm.isPending}
-          onPress={passwordForm.submitForm}
-        />
-      }
+      label={t('decoy.title')}
+      passwordForm={passwordForm}
     >
-      <NewPasswordFields label={t('decoy.title')} passwordForm={passwordForm} />
       {isNewDecoy && biometrics && <Notice icon={ScanFace} message={t('decoy.createNotice')} />}
-    </Screen>
+    </NewPasswordScreen>
   );
 }
 

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { changePassword } from '../../../src/session/changePassword';
-import { Button } from '../../components/Button';
-import { NewPasswordFields } from '../../components/form/NewPasswordFields';
+import { NewPasswordScreen } from '../../components/scaffold/NewPasswordScreen';
 import { PasswordGate } from '../../components/scaffold/PasswordGate';
-import { Screen } from '../../components/scaffold/Screen';
 import { useNewPasswordForm } from '../../hooks/useNewPasswordForm';
 import { useSession } from '../../state/services';
 import { useToasts } from '../../state/toasts';
@@ -24,21 +22,12 @@ function ChangePasswordForm() {
   });
 
   return (
-    <Screen
+    <NewPasswordScreen
       title={t('me.changePassword')}
       subtitle={t('me.changePasswordMessage')}
-      onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('common.save')}
-          shortcut="save"
-          isLoading={passwordForm.isPending}
-          onPress={passwordForm.submitForm}
-        />
-      }
-    >
-      <NewPasswordFields label={t('password.newLabel')} passwordForm={passwordForm} />
-    </Screen>
+      label={t('password.newLabel')}
+      passwordForm={passwordForm}
+    />
   );
 }
 
