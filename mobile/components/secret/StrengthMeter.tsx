@@ -7,6 +7,7 @@ import {
   estimatePasswordStrength,
   loadStrengthEstimator,
 } from '../../../src/vault/passwordStrength';
+import { useAdapters } from '../../state/services';
 import { layout } from '../../theme/layout';
 import { spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -15,13 +16,15 @@ import { SegmentedBar } from '../SegmentedBar';
 const SCORE_COLORS = ['danger', 'danger', 'warning', 'success', 'success'] as const;
 
 function usePasswordScore(password: string): Score | null {
+  const { clock } = useAdapters();
   const deferredPassword = useDeferredValue(password);
   const [score, setScore] = useState<Score | null>(null);
-  // Loading blocks the JavaScript thread, so it runs as the form opens and not at the first key.
-  useEffect(() => void loadStrengthEstimator(), []);
+  // Loading starts as the form opens, so that the first key is scored at once.
+  useEffect(() => void loadStrengthEstimator(clock), [clock]);
   useEffect(() => {
-    if (deferredPassword !== '') void estimatePasswordStrength(deferredPassword).then(setScore);
-  }, [deferredPassword]);
+    if (deferredPassword !== '')
+      void estimatePasswordStrength(deferredPassword, clock).then(setScore);
+  }, [deferredPassword, clock]);
   return password === '' ? null : score;
 }
 
