@@ -1,7 +1,9 @@
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
+
 import type { Clock } from '../../src/ports/clock';
 
-/** React Native fires a timer no sooner than the next frame, so a yield per slice would idle. */
-const YIELD_INTERVAL_MS = 8;
+/** As long as one of React's own time slices. */
+const YIELD_INTERVAL_MS = 5;
 
 let lastYieldMs = -Infinity;
 
@@ -13,7 +15,11 @@ export const systemClock: Clock = {
   },
   async yieldToEventLoop() {
     if (performance.now() - lastYieldMs < YIELD_INTERVAL_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    // React's scheduler resumes as soon as input and rendering are done. A timer would idle until
+    // the next frame on a phone, and for 4 ms in a browser.
+    await new Promise<void>((resolve) => {
+      unstable_scheduleCallback(unstable_LowPriority, () => resolve());
+    });
     lastYieldMs = performance.now();
   },
 };

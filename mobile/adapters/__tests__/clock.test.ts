@@ -1,3 +1,5 @@
+import { unstable_NormalPriority, unstable_scheduleCallback } from 'scheduler';
+
 import { systemClock } from '../clock';
 
 let timeMs = 0;
@@ -11,14 +13,14 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 it.each([
-  [7, 0],
-  [8, 1],
-])('after %i ms of work, lets %i pending timers fire', async (workMs, expectedCount) => {
-  const callback = jest.fn();
-  systemClock.startTimer(callback, 0);
+  [4, 0],
+  [5, 1],
+])('after %i ms of work, lets %i pending renders run', async (workMs, expectedCount) => {
+  const renderScreen = jest.fn();
+  unstable_scheduleCallback(unstable_NormalPriority, renderScreen);
   timeMs += workMs;
 
   await systemClock.yieldToEventLoop();
 
-  expect(callback).toHaveBeenCalledTimes(expectedCount);
+  expect(renderScreen).toHaveBeenCalledTimes(expectedCount);
 });
