@@ -76,7 +76,7 @@ export class FakeTransport implements Transport {
           setTimeout(resolve, bytes.length / this.bytesPerMs);
         });
         if (buffer.hasEnded) throw new Error(`The connection to port ${target} is closed`);
-        this.sendPacket({ type: 'data', source, target, bytes });
+        this.sendPacket({ type: 'data', source, target, bytes: Uint8Array.from(bytes) });
       },
       close: () => {
         buffer.endStream();

@@ -1,5 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-
 import type { ByteSink, ByteSource } from '../ports/byteStream';
 import { type Crypto, NONCE_LENGTH, TAG_LENGTH } from '../ports/crypto';
 import { decodeUint32, encodeUint32, UINT32_LENGTH } from './uint32';
@@ -41,7 +39,8 @@ export async function assertEndOfStream(source: ByteSource): Promise<void> {
 
 /** Encrypts a stream of any length in constant memory. Callers await each call. */
 export class StreamEncryptor implements ByteSink {
-  private readonly buffer = new Uint8Array(CHUNK_LENGTH);
+  /** Collects a chunk, then holds its frame: an allocation per frame costs as much as the cipher. */
+  private readonly buffer = new Uint8Array(UINT32_LENGTH + CHUNK_LENGTH + TAG_LENGTH);
   private bufferedLength = 0;
   private chunkIndex = 0;
 
@@ -76,7 +75,12 @@ export class StreamEncryptor implements ByteSink {
     const prefix = encodeUint32(chunk.length + (isLast ? LAST_CHUNK_FLAG : 0));
     const parts = crypto.encrypt(key, buildNonce(this.chunkIndex++, isLast), chunk, header);
     this.bufferedLength = 0;
-    await this.sink.writeBytes(concatBytes(prefix, ...parts));
+    let frameLength = 0;
+    for (const part of [prefix, ...parts]) {
+      this.buffer.set(part, frameLength);
+      frameLength += part.length;
+    }
+    await this.sink.writeBytes(this.buffer.subarray(0, frameLength));
   }
 }
 

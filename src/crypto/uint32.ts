@@ -2,9 +2,7 @@ export const UINT32_LENGTH = 4;
 
 /** Big-endian, as is every integer in the backup and transfer formats. */
 export function encodeUint32(value: number): Uint8Array {
-  const bytes = new Uint8Array(UINT32_LENGTH);
-  new DataView(bytes.buffer).setUint32(0, value);
-  return bytes;
+  return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 }
 
 export function decodeUint32(bytes: Uint8Array, offset = 0): number {

@@ -7,6 +7,9 @@ export interface ByteSource {
 }
 
 export interface ByteSink {
-  /** Resolves when the sink can accept more, so that a slow sink bounds the memory in use. */
+  /**
+   * Resolves when the sink can accept more, so that a slow sink bounds the memory in use. The caller
+   * may then overwrite `bytes`.
+   */
   writeBytes(bytes: Uint8Array): Promise<void>;
 }

@@ -48,7 +48,9 @@ function encryptEntries(entries) {
   const header = createBackupHeader(book.device.crypto, CHEAP_KDF_PARAMETERS);
   return runWithBackupKey(book.device.crypto, header, BACKUP_PASSWORD, async (parameters) => {
     const parts = [header];
-    const sink = new StreamEncryptor(parameters, { writeBytes: async (part) => parts.push(part) });
+    const sink = new StreamEncryptor(parameters, {
+      writeBytes: async (part) => parts.push(Buffer.from(part)),
+    });
     for (const entry of entries)
       await (entry instanceof Uint8Array ? sink.writeBytes(entry) : writeJsonEntry(sink, entry));
     await sink.endStream();

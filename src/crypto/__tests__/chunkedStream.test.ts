@@ -18,7 +18,7 @@ const chunksArbitrary = fc.array(fc.uint8Array(), { minLength: 2, maxLength: 5 }
 async function encryptFrames(chunks) {
   const writes = [];
   const encryptor = new StreamEncryptor(parameters, {
-    writeBytes: async (bytes) => void writes.push(bytes),
+    writeBytes: async (bytes) => void writes.push(Buffer.from(bytes)),
   });
   const frames = [];
   for (const chunk of chunks) {

@@ -74,7 +74,7 @@ describe('a completed transfer', () => {
     const writes = [];
     const { code, runReceiver } = await startTransfer(
       interceptSenderWrites(
-        (bytes, connection) => writes.push(bytes) && connection.writeBytes(bytes),
+        (bytes, connection) => writes.push(Buffer.from(bytes)) && connection.writeBytes(bytes),
       ),
     );
 
