@@ -1,3 +1,4 @@
+import { createRandomId } from '../crypto/random';
 import type { BackupFiles } from '../ports/backupFiles';
 import type { Session } from '../session/session';
 import type { SessionManager } from '../session/sessionManager';
@@ -88,11 +89,13 @@ export async function importArchive(
   preferenceOverrides: PreferenceValues = {},
 ): Promise<void> {
   const { session } = task;
-  const directoryName = await createSpaceDirectory(session.device.adapters);
+  // Registered before it exists, so that no interruption leaves a directory without an owner.
+  const directoryName = createRandomId(session.device.adapters.crypto);
   await session.updateSpace(({ inactiveDirectoryNames }) => ({
     metadata: { inactiveDirectoryNames: [...inactiveDirectoryNames, directoryName] },
   }));
   try {
+    await createSpaceDirectory(session.device.adapters, directoryName);
     await fillDirectory(task, directoryName, archive, preferenceOverrides);
   } catch (error) {
     // After a lock this fails too, and `finalizeRestore` deletes the directory at the next unlock.

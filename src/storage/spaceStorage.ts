@@ -56,8 +56,10 @@ export async function deleteDirectoryOnFailure(
 }
 
 /** Creates an empty space directory and returns its random name. */
-export async function createSpaceDirectory(adapters: StorageAdapters): Promise<string> {
-  const directoryName = createRandomId(adapters.crypto);
+export async function createSpaceDirectory(
+  adapters: StorageAdapters,
+  directoryName = createRandomId(adapters.crypto),
+): Promise<string> {
   await deleteDirectoryOnFailure(adapters, directoryName, async () => {
     await adapters.files.createDirectory(getMediaDirectory(directoryName));
     const database = await openSpaceDatabase(adapters, directoryName);
