@@ -82,8 +82,13 @@ export class SpaceCipher {
     );
   }
 
-  sealJson(purpose: EnvelopePurpose, location: string | number, value: object): Uint8Array {
-    return this.sealBytes(purpose, location, padJson(encodeUtf8(JSON.stringify(value))));
+  sealJson(
+    purpose: EnvelopePurpose,
+    location: string | number,
+    value: object,
+    toJson: (value: object) => string = JSON.stringify,
+  ): Uint8Array {
+    return this.sealBytes(purpose, location, padJson(encodeUtf8(toJson(value))));
   }
 
   /** An envelope that authenticates was written by `sealJson`, so its value is not validated. */

@@ -33,6 +33,14 @@ export function getPageIndex(rowId: number): number {
   return Math.floor((rowId - 1) / ROWS_PER_PAGE);
 }
 
+/** Every unlock reads every page, and ASCII decodes several times faster than other UTF-8. */
+function toAsciiJson(value: object): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** The SQL and envelopes of the `records` and `summary_pages` tables. Callers serialise calls. */
 export class RecordTable {
   constructor(
@@ -129,7 +137,10 @@ export class RecordTable {
     const sealedPage: SealedPage = { version: SUMMARY_VERSION, entries: [...page] };
     return {
       sql: 'INSERT OR REPLACE INTO summary_pages VALUES (?, ?)',
-      parameters: [pageIndex, this.cipher.sealJson('summaryPage', pageIndex, sealedPage)],
+      parameters: [
+        pageIndex,
+        this.cipher.sealJson('summaryPage', pageIndex, sealedPage, toAsciiJson),
+      ],
     };
   }
 }
