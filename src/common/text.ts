@@ -26,6 +26,13 @@ export function foldText(text: string): string {
     .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
+/** Splits `query` into folded words. */
+export function parseSearchTerms(query: string): string[] {
+  return foldText(query)
+    .split(/\s+/)
+    .filter((term) => term !== '');
+}
+
 /** Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width zero. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
 

@@ -10,13 +10,6 @@ interface TextSegment {
   isMatch: boolean;
 }
 
-/** Splits `query` into folded words. */
-export function parseSearchTerms(query: string): string[] {
-  return foldText(query)
-    .split(/\s+/)
-    .filter((term) => term !== '');
-}
-
 function findMatchedOffsets(foldedText: string, terms: string[]): boolean[] {
   const isMatched = new Array<boolean>(foldedText.length).fill(false);
   for (const term of terms) {

@@ -8,7 +8,10 @@ const TAG_SEPARATOR = /[,，、،]|(?:^|\s)[#＃]+/;
 
 /** Returns the number of notes for each tag, most used first. */
 export function countTags(notes: readonly { tags: string[] }[]): Map<string, number> {
-  return countOccurrences(notes.flatMap(({ tags }) => tags));
+  // `flatMap` takes several times as long.
+  const tags: string[] = [];
+  for (const note of notes) tags.push(...note.tags);
+  return countOccurrences(tags);
 }
 
 export function parseTags(input: string): string[] {

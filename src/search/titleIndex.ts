@@ -1,11 +1,13 @@
 import MiniSearch, { type Query } from 'minisearch';
 
+import { mapSlices, type SliceOptions } from '../common/slices';
 import { foldText, normalizeDigits } from '../common/text';
-import type { Clock } from '../ports/clock';
 import type { SummaryOf } from '../records/record';
 import type { SummaryLists } from '../storage/summaryIndex';
 
-const TITLES_PER_SLICE = 50;
+const TITLES_PER_SLICE = 25;
+/** MiniSearch answers a query in one call, so the size of an index bounds a query's slice. */
+const MAX_TITLES_PER_SHARD = 5_000;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 /** Relative to an exact match, and close to the weight that MiniSearch gives other typos. */
@@ -24,7 +26,7 @@ interface TitleEntry {
 
 export interface TitleIndex {
   /** Returns the ids whose title matches every word of `query`, best match first. */
-  findRecordIds(query: string): string[];
+  findRecordIds(query: string, options: SliceOptions): Promise<string[]>;
 }
 
 export function listSearchableSummaries(lists: SummaryLists): SearchableSummary[] {
@@ -75,26 +77,37 @@ function buildWordQuery(parts: string[]): Query {
   return { combineWith: 'OR', queries };
 }
 
-/** Indexes ids and titles in memory, in slices. Resolves to null when `signal` aborts first. */
-export async function buildTitleIndex(
-  entries: readonly TitleEntry[],
-  clock: Clock,
-  signal: AbortSignal,
-): Promise<TitleIndex | null> {
-  const miniSearch = new MiniSearch<TitleEntry>({
+async function buildShard(entries: TitleEntry[], options: SliceOptions) {
+  const shard = new MiniSearch<TitleEntry>({
     fields: ['title'],
     tokenize: tokenizeTitle,
     searchOptions: { prefix: true, fuzzy: getMaxEditDistance },
   });
-  for (let startIndex = 0; startIndex < entries.length; startIndex += TITLES_PER_SLICE) {
-    await clock.yieldToEventLoop();
-    if (signal.aborted) return null;
-    miniSearch.addAll(entries.slice(startIndex, startIndex + TITLES_PER_SLICE));
-  }
+  await mapSlices(entries, TITLES_PER_SLICE, options, (slice) => shard.addAll(slice));
+  return shard;
+}
+
+/** Indexes ids and titles in memory, in slices. */
+export async function buildTitleIndex(
+  entries: readonly TitleEntry[],
+  options: SliceOptions,
+): Promise<TitleIndex> {
+  // A score depends on the size of its index, so only shards of equal size can be merged.
+  const shardLength = Math.ceil(entries.length / Math.ceil(entries.length / MAX_TITLES_PER_SHARD));
+  const shards = await mapSlices(entries, shardLength, options, (shardEntries) =>
+    buildShard(shardEntries, options),
+  );
   return {
-    findRecordIds: (query) =>
-      miniSearch
-        .search({ combineWith: 'AND', queries: splitWords(query).map(buildWordQuery) })
-        .map((result) => result.id as string),
+    async findRecordIds(query, queryOptions) {
+      const queries = splitWords(query).map(buildWordQuery);
+      const results = await mapSlices(shards, 1, queryOptions, (slice) =>
+        slice.flatMap((shard) => shard.search({ combineWith: 'AND', queries })),
+      );
+      await queryOptions.clock.yieldToEventLoop();
+      return results
+        .flat()
+        .sort((left, right) => right.score - left.score)
+        .map((result) => result.id as string);
+    },
   };
 }

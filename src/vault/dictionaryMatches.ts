@@ -1,5 +1,6 @@
 import type { DictionaryMatch, L33tMatch } from '@zxcvbn-ts/core';
 
+import { mapSlices } from '../common/slices';
 import type { Clock } from '../ports/clock';
 
 const WORDS_PER_SLICE = 1_000;
@@ -44,13 +45,11 @@ export async function buildRankedDictionary(
   clock: Clock,
 ): Promise<RankedDictionary> {
   const ranks = new Map<string, number>();
-  for (let startIndex = 0; startIndex < words.length; startIndex += WORDS_PER_SLICE) {
-    await clock.yieldToEventLoop();
-    words.slice(startIndex, startIndex + WORDS_PER_SLICE).forEach((word, index) => {
-      const key = toLookupKey(word);
+  await mapSlices(words, WORDS_PER_SLICE, { clock }, (slice, startIndex) =>
+    slice.map(toLookupKey).forEach((key, index) => {
       if (!ranks.has(key)) ranks.set(key, startIndex + index + 1);
-    });
-  }
+    }),
+  );
   return { name, ranks };
 }
 

@@ -1,6 +1,9 @@
-import { foldText } from '../common/text';
+import { mapSlices, type SliceOptions } from '../common/slices';
+import { foldText, parseSearchTerms } from '../common/text';
 import type { DocumentType } from '../records/document';
 import type { VaultSummary } from './vaultSections';
+
+const ITEMS_PER_SLICE = 500;
 
 export function sortByTitle<Item extends { title: string }>(
   items: readonly Item[],
@@ -26,15 +29,18 @@ function listSearchFields(item: VaultSummary, getTypeLabel: GetTypeLabel): strin
 }
 
 /** Keeps the items whose unmasked fields contain every word of `query`. No secret is searched. */
-export function filterVaultItems(
+export async function filterVaultItems(
   items: VaultSummary[],
   query: string,
   getTypeLabel: GetTypeLabel,
-): VaultSummary[] {
-  const terms = foldText(query).split(/\s+/).filter(Boolean);
-  if (terms.length === 0) return items;
-  return items.filter((item) => {
+  options: SliceOptions,
+): Promise<VaultSummary[]> {
+  const terms = parseSearchTerms(query);
+  function isMatch(item: VaultSummary) {
     const searchText = foldText(listSearchFields(item, getTypeLabel).join(' '));
     return terms.every((term) => searchText.includes(term));
-  });
+  }
+  return (
+    await mapSlices(items, ITEMS_PER_SLICE, options, (slice) => slice.filter(isMatch))
+  ).flat();
 }

@@ -4,10 +4,8 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filterVaultItems, sortByTitle } from '../../../src/vault/vaultSearch';
 import type { VaultSection, VaultSummary } from '../../../src/vault/vaultSections';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { PanelSegment } from '../../components/Panel';
@@ -15,13 +13,13 @@ import type { CreateAction } from '../../components/scaffold/TabBar';
 import { TabScrollView, useTabContentPadding } from '../../components/scaffold/TabScreen';
 import { VirtualList } from '../../components/VirtualList';
 import { useIsRecordOpen } from '../../hooks/useDetailNavigation';
-import { useLocale } from '../../hooks/useLocale';
 import { usePagedList } from '../../hooks/usePagedList';
-import { useLoadStatus, useSummaries } from '../../hooks/useSummaries';
+import { useLoadStatus } from '../../hooks/useSummaries';
 import { CardRow } from './card/CardRow';
 import { DocumentRow } from './document/DocumentRow';
 import { OtherItemRow } from './other/OtherItemRow';
 import { PasswordRow } from './password/PasswordRow';
+import { useVaultItems } from './useVaultItems';
 
 const SECTION_ICONS = { password: KeyRound, card: CreditCard, document: IdCard, other: Asterisk };
 
@@ -71,18 +69,8 @@ function EmptyList({ section, query, createAction }: VaultListProps) {
 }
 
 export function VaultList({ section, query, createAction }: VaultListProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const summaries = useSummaries(section);
   const contentPadding = useTabContentPadding();
-  const sortedItems = useMemo(
-    () => sortByTitle<VaultSummary>(summaries, locale),
-    [summaries, locale],
-  );
-  const items = useMemo(
-    () => filterVaultItems(sortedItems, query, (type) => t(`document.types.${type}`)),
-    [sortedItems, query, t],
-  );
+  const items = useVaultItems(section, query);
   const pagedList = usePagedList(items);
 
   if (items.length === 0)

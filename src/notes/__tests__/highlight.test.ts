@@ -1,4 +1,5 @@
-import { createSnippet, parseSearchTerms, splitAtMatches } from '../highlight';
+import { parseSearchTerms } from '../../common/text';
+import { createSnippet, splitAtMatches } from '../highlight';
 
 it.each([
   ['A Café day', 'cafe', 'A [Café] day'],

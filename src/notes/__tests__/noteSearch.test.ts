@@ -1,7 +1,7 @@
 import { addRecords, buildNote } from '../../../test/support/records';
 import { createTestBook } from '../../../test/support/testBook';
 import { SessionLockedError } from '../../crypto/spaceCipher';
-import { parseSearchTerms } from '../highlight';
+import { parseSearchTerms } from '../../common/text';
 import { updateNote } from '../noteContent';
 import { searchNotes } from '../noteSearch';
 

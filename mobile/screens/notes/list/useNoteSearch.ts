@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { parseSearchTerms } from '../../../../src/notes/highlight';
+import { parseSearchTerms } from '../../../../src/common/text';
 import type { NoteSummary } from '../../../../src/notes/noteList';
 import { searchNotes } from '../../../../src/notes/noteSearch';
 import { useToday } from '../../../hooks/useToday';
