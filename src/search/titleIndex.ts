@@ -24,7 +24,7 @@ interface TitleEntry {
   title: string;
 }
 
-export interface TitleIndex {
+interface TitleIndex {
   /** Returns the ids whose title matches every word of `query`, best match first. */
   findRecordIds(query: string, options: SliceOptions): Promise<string[]>;
 }
