@@ -13,6 +13,7 @@ import {
 import type { DevMenu } from './devMenu';
 import { FakeNotifications } from './fakes/fakeNotifications';
 import { createFakeQrScanner } from './fakes/FakeQrScanner';
+import { addFileFailureChoice } from './fileFailures';
 import { createDevWidgets } from './watch/devWidgets';
 import { createDevWatchLink } from './watch/WatchSimulator';
 import { createWindowTransport } from './windowTransport';
@@ -57,6 +58,7 @@ export function createDevAdapters(menu: DevMenu, deviceName: string): Adapters {
   const adapters = createBrowserAdapters(deviceName);
   return {
     ...adapters,
+    ...addFileFailureChoice(adapters, menu),
     // Locks on a hidden tab and not on blur, so that developer tools and a second window work.
     lifecycle: addBackgroundAction(phoneLifecycle, menu),
     clipboard: addWriteFailureChoice(adapters.clipboard, menu),

@@ -13,8 +13,9 @@ export function createWindowTransport(menu: DevMenu): FakeTransport {
   menu.addAction('Open a second device', () =>
     window.open('/?device=second', 'second', 'width=390,height=844'),
   );
-  menu.addChoice('Wi-Fi', ['on', 'slow', 'off'], (value) => {
+  menu.addChoice('Wi-Fi', ['on', 'slow', 'blocked', 'off'], (value) => {
     transport.isOnWifi = value !== 'off';
+    transport.canListen = value !== 'blocked';
     transport.bytesPerMs = value === 'slow' ? SLOW_BYTES_PER_MS : Infinity;
     transport.dropConnections();
   });

@@ -13,7 +13,13 @@ export function createFakeQrScanner(menu: DevMenu) {
     replies.postMessage(DISPLAYED_CODE.exec(document.body.innerText)?.[0] ?? 'Another QR code');
   menu.addAction("Scan the other window's code", () => requests.postMessage(null));
 
-  return function FakeQrScanner({ onScan }: QrScannerProps) {
+  let reportError: (() => void) | undefined;
+  menu.addAction('Make the scanner fail', () => reportError?.());
+
+  return function FakeQrScanner({ onScan, onError }: QrScannerProps) {
+    useEffect(() => {
+      reportError = onError;
+    }, [onError]);
     useEffect(() => {
       const handleReply = ({ data }: MessageEvent<string>) => onScan(data);
       replies.addEventListener('message', handleReply);

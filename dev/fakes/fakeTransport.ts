@@ -14,6 +14,7 @@ export class FakeTransport implements Transport {
   private readonly connections = new Set<Connection>();
 
   isOnWifi = true;
+  canListen = true;
   bytesPerMs = Infinity;
 
   /** `sendPacket` must deliver to the other device's `receivePacket`. */
@@ -32,6 +33,7 @@ export class FakeTransport implements Transport {
   }
 
   async listen(_host: string, onConnection: (connection: Connection) => void) {
+    if (!this.canListen) throw new Error('canListen is false');
     const port = this.allocatePort();
     this.handlers.set(port, (packet) => {
       const source = this.allocatePort();

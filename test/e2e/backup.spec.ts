@@ -159,3 +159,75 @@ test('walks through a transfer to a fresh install', async ({ app: sender, page, 
   await receiver.selectTab('Vault');
   await expect(receiver.getText('Mail')).toBeVisible();
 });
+
+test('walks through a backup on a failing disk', async ({ app }) => {
+  await app.openSampleBook();
+  await app.selectTab('Me');
+  await app.pressButton(/^Backup and restore/);
+  await app.pressButton('Make a backup');
+  await passPasswordGate(app);
+  await app.fillField('Backup password', BACKUP_PASSWORD);
+  await app.fillField('Type it again', BACKUP_PASSWORD);
+  await app.selectDevChoice('File result', 'diskFull');
+  await app.pressButton('Back up now');
+  await captureState(app, /^The backup could not be made/, 'backup-failed');
+
+  await app.selectDevChoice('File result', 'damaged');
+  await app.pressButton('Back up now');
+  await captureState(app, /damaged and were left out/, 'backup-skipped');
+  await app.pressButton('Back');
+  await captureState(app, 'Leave without saving?', 'backup-leave');
+});
+
+test('walks through a transfer that fails on either side', async ({ app: sender, context }) => {
+  await sender.openSampleBook();
+  await sender.selectTab('Me');
+  await sender.pressButton('Move to another device');
+  const receiver = new AppDriver(await context.newPage());
+  await receiver.openSampleBook('/?sample&device=second');
+  await receiver.selectTab('Me');
+  await receiver.pressButton('Move to another device');
+
+  async function scanNewCode() {
+    await sender.pressButton('Show a new code');
+    await expect(sender.getText('Scan this code')).toBeVisible();
+    await expect(receiver.getText('Scan the code')).toBeVisible();
+    await receiver.runDevAction("Scan the other window's code");
+    await expect(receiver.getText('Replace your book?')).toBeVisible();
+  }
+
+  await sender.selectDevChoice('Wi-Fi', 'blocked');
+  await sender.pressButton(/^Send this book/);
+  await passPasswordGate(sender);
+  await captureState(sender, 'Your book was not sent', 'transfer-failed');
+  await sender.selectDevChoice('Wi-Fi', 'on');
+
+  await receiver.pressButton(/^Receive a book/);
+  await passPasswordGate(receiver);
+  await expect(receiver.getText('Scan the code')).toBeVisible();
+  await receiver.runDevAction("Scan the other window's code");
+  await captureState(receiver, 'That is not a Latchbook code.', 'transfer-other-code');
+
+  await scanNewCode();
+  await receiver.pressButton('Back');
+  await captureState(sender, 'Your book was not taken', 'transfer-declined');
+
+  await receiver.selectDevChoice('File result', 'diskFull');
+  await scanNewCode();
+  await receiver.pressButton('Replace my book');
+  await captureState(receiver, 'That did not work', 'restore-failed');
+  await captureState(sender, 'Check the other device', 'transfer-unconfirmed');
+
+  await receiver.pressButton('Try again');
+  await expect(receiver.getText('Scan the code')).toBeVisible();
+  await receiver.runDevAction('Make the scanner fail');
+  await captureState(receiver, 'The camera did not start', 'transfer-camera-failed');
+  await receiver.pressButton('Type the code instead');
+  await receiver.pressButton('Back');
+
+  await receiver.selectDevChoice('File result', 'success');
+  await sender.selectDevChoice('File result', 'damaged');
+  await scanNewCode();
+  await receiver.pressButton('Replace my book');
+  await captureState(sender, /damaged and were left out/, 'transfer-skipped');
+});

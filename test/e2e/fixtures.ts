@@ -38,8 +38,8 @@ export class AppDriver {
     await this.pressButton('Unlock');
   }
 
-  async openSampleBook() {
-    await this.page.goto('/?sample');
+  async openSampleBook(url = '/?sample') {
+    await this.page.goto(url);
     await this.unlockBook(SAMPLE_PASSWORD);
     await this.page.getByRole('tab', { name: 'Notes' }).waitFor();
   }
