@@ -39,11 +39,15 @@ export class ArchiveReader {
   }
 
   async readBody(visitor: ArchiveVisitor): Promise<void> {
+    await this.readUpToPhotos(visitor);
+    await this.readPhotos(visitor);
+    await assertEndOfStream(this.source);
+  }
+
+  async readUpToPhotos(visitor: ArchiveVisitor): Promise<void> {
     const preferences = await readJsonEntry(this.crypto, this.source, preferencesSchema);
     await visitor.onPreferences?.(preferences);
     await this.readRecords(visitor);
-    await this.readPhotos(visitor);
-    await assertEndOfStream(this.source);
   }
 
   private async readRecords({ onRecords, onProgress }: ArchiveVisitor): Promise<void> {

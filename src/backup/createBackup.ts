@@ -15,6 +15,7 @@ import {
 import { createBackupHeader, openBackupArchive, runWithBackupKey } from './backupFile';
 import type { Manifest } from './manifest';
 import { type Cancelled, runTask, type Task, type TaskOptions } from './task';
+import { VerifiableSink } from './verifiableSink';
 
 interface BackupOptions extends TaskOptions {
   backupFiles: BackupFiles;
@@ -33,10 +34,10 @@ async function writeFile(
   task: Task,
   parameters: StreamParameters,
   plan: ArchivePlan,
-  file: OutputFile,
+  sink: VerifiableSink,
 ): Promise<ArchivePlan> {
-  const encryptor = new StreamEncryptor(parameters, file);
-  await file.writeBytes(parameters.header);
+  const encryptor = new StreamEncryptor(parameters, sink);
+  await sink.writeBytes(parameters.header);
   await writeJsonEntry(encryptor, buildManifest(task.session, plan));
   const reportProgress = task.startStage('writing');
   const writtenPlan = await writeArchiveBody(task.session, plan, encryptor, reportProgress);
@@ -44,16 +45,23 @@ async function writeFile(
   return writtenPlan;
 }
 
-/** Reads the file back with every check that a restore makes. */
+/** Decrypts and validates every record as a restore does, then compares every byte of the file. */
 async function verifyFile(
   task: Task,
   parameters: StreamParameters,
   file: OutputFile,
+  sink: VerifiableSink,
 ): Promise<Manifest> {
   const reportProgress = task.startStage('verifying');
   const archive = await openBackupArchive(parameters, file);
-  await archive.readBody({ onProgress: reportProgress });
-  await reportProgress(1);
+  let recordFraction = 0;
+  await archive.readUpToPhotos({
+    onProgress(fraction) {
+      recordFraction = fraction;
+      return reportProgress(fraction);
+    },
+  });
+  await sink.verifyContent((fraction) => reportProgress(Math.max(recordFraction, fraction)));
   return archive.manifest;
 }
 
@@ -72,12 +80,13 @@ async function createVerifiedFile(
   return runWithBackupKey(crypto, header, options.password, async (parameters) => {
     const file = await options.backupFiles.createFile(`${timestamp}.latchbook`);
     try {
-      const writtenPlan = await writeFile(task, parameters, plan, file);
+      const sink = new VerifiableSink(crypto, file);
+      const writtenPlan = await writeFile(task, parameters, plan, sink);
       if (countPlanEntries(writtenPlan) < countPlanEntries(plan)) {
         await file.deleteFile();
         return await createVerifiedFile(task, writtenPlan, options);
       }
-      const manifest = await verifyFile(task, parameters, file);
+      const manifest = await verifyFile(task, parameters, file, sink);
       return { status: 'created', file, manifest, skippedCount: writtenPlan.skippedCount };
     } catch (error) {
       await file.deleteFile();

@@ -6,6 +6,7 @@ import {
 } from '../../../test/support/backups';
 import { addRecords, buildNote, buildPasswordItem } from '../../../test/support/records';
 import { createTestBook, openSpaceDatabase } from '../../../test/support/testBook';
+import { CHUNK_LENGTH } from '../../crypto/chunkedStream';
 import { moveToRecycleBin } from '../../recycleBin/recycleBin';
 import { inspectBackup } from '../backupFile';
 import { createBackup } from '../createBackup';
@@ -92,6 +93,23 @@ it('rejects, and leaves no file, when the file does not read back as written', a
   await expect(runBackup({ backupFiles: { createFile } })).rejects.toThrow('failed authentication');
 
   expect(device.backupFiles.listTemporaryFiles()).toEqual([]);
+});
+
+it.each([
+  ['a flipped bit', (frame) => frame.with(100, frame[100] ^ 1), 'differ from those written'],
+  ['a missing byte', (frame) => frame.subarray(1), 'fileByteCount must be'],
+  ['an extra byte', (frame) => Buffer.concat([frame, Buffer.of(0)]), 'fileByteCount must be'],
+])('rejects a file with %s in a frame that holds only a photo', async (_, damageFrame, message) => {
+  const { device, session, runBackup } = await createFilledBook();
+  await addPhotoDocument(session, Buffer.alloc(300_000));
+  async function createFile(name) {
+    const file = await device.backupFiles.createFile(name);
+    const writeBytes = (bytes) =>
+      file.writeBytes(file.getByteCount() > CHUNK_LENGTH ? damageFrame(bytes) : bytes);
+    return { ...file, writeBytes };
+  }
+
+  await expect(runBackup({ backupFiles: { createFile } })).rejects.toThrow(message);
 });
 
 it.each(['writing', 'verifying'])('leaves no file when cancelled while %s', async (cancelStage) => {
